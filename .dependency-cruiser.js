@@ -1,0 +1,80 @@
+const rule = (name, from, to) => ({ name, severity: 'error', from, to });
+const packages = (names) => `node_modules/(${names.join('|')})/`;
+
+const PURE = [
+  'zod',
+  'date-fns',
+  'd3-array',
+  'papaparse',
+  'simple-statistics',
+  'pure-rand',
+  '@types',
+];
+const PHONE_SERVICES = [
+  '@kingstinct',
+  'react-native-health-connect',
+  'expo-(print|sharing|local-authentication|notifications|location|screen-capture|network)',
+];
+
+module.exports = {
+  forbidden: [
+    rule(
+      'no-cycles',
+      { path: '^src/' },
+      { circular: true, viaOnly: { dependencyTypesNot: ['type-only'] } },
+    ),
+    rule('five-folders', {}, { path: '^src/(?!(modules|components|hooks|models|constants)/)' }),
+    rule(
+      'models-are-pure',
+      { path: '^src/models/' },
+      { pathNot: ['^src/(models|constants)/', packages(PURE)] },
+    ),
+    rule(
+      'constants-are-data',
+      { path: '^src/constants/' },
+      { pathNot: '^src/(constants|models)/' },
+    ),
+    rule(
+      'constants-take-only-types',
+      { path: '^src/constants/' },
+      { path: '^src/models/', dependencyTypesNot: ['type-only'] },
+    ),
+    rule('hooks-have-no-views', { path: '^src/hooks/' }, { path: '^src/(components|modules)/' }),
+    rule(
+      'components-have-no-data',
+      { path: '^src/components/' },
+      { path: '^src/(modules/|hooks/(?!theme/))' },
+    ),
+    rule(
+      'features-meet-at-index',
+      { path: '^src/modules/([^/]+)/' },
+      { path: '^src/modules/', pathNot: ['^src/modules/$1/', '^src/modules/[^/]+/index\\.ts$'] },
+    ),
+    rule(
+      'only-shell-wires',
+      { path: '^src/modules/([^/]+)/', pathNot: '^src/modules/shell/' },
+      { path: '^src/modules/(storage|device|shell)/', pathNot: '^src/modules/$1/' },
+    ),
+    rule(
+      'sqlite-in-storage',
+      { path: '^src/', pathNot: '^src/modules/storage/' },
+      { path: packages(['expo-sqlite']) },
+    ),
+    rule(
+      'phone-services-in-device',
+      { path: '^src/', pathNot: '^src/modules/device/' },
+      { path: packages(PHONE_SERVICES) },
+    ),
+  ],
+  options: {
+    doNotFollow: { path: 'node_modules' },
+    exclude: { path: '\\.test\\.tsx?$' },
+    tsPreCompilationDeps: true,
+    tsConfig: { fileName: 'tsconfig.json' },
+    enhancedResolveOptions: {
+      exportsFields: ['exports'],
+      conditionNames: ['import', 'require', 'default'],
+      mainFields: ['main', 'types'],
+    },
+  },
+};

@@ -1,0 +1,23 @@
+const expo = require('eslint-config-expo/flat');
+const { defineConfig } = require('eslint/config');
+const globals = require('globals');
+
+module.exports = defineConfig([
+  { ignores: ['dist', '.expo', 'ios', 'android', 'test-results'] },
+  expo,
+  {
+    files: ['src/**/*.{ts,tsx}'],
+    ignores: ['**/*.test.*'],
+    rules: {
+      // Anything logged could be health data.
+      'no-console': 'error',
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+    },
+  },
+  {
+    files: ['*.js', 'plugins/**', 'scripts/**', 'test/**'],
+    languageOptions: { globals: globals.node },
+  },
+  { files: ['**/*.test.*', 'test/**'], languageOptions: { globals: globals.jest } },
+]);
