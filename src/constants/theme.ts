@@ -1,0 +1,70 @@
+export const LIGHT = {
+  ground: '#F2F0EA',
+  surface: '#FFFFFF',
+  sunken: '#E8E5DC',
+  line: '#DAD6CB',
+  outline: '#7A817B',
+  text: '#1B211D',
+  muted: '#525A54',
+  accent: '#1E5B43',
+  onAccent: '#FFFFFF',
+  accentSoft: '#DDEBE2',
+  caution: '#784800',
+  cautionSoft: '#FBEDCF',
+  danger: '#A3241B',
+  dangerSoft: '#FBE7E3',
+  pain: '#8A4F1D',
+  scrim: 'rgba(18, 21, 19, 0.55)',
+};
+
+export type Colors = typeof LIGHT;
+export type ColorName = keyof Colors;
+
+export const DARK: Colors = {
+  ground: '#121513',
+  surface: '#1E2320',
+  sunken: '#2B312D',
+  line: '#39403B',
+  outline: '#8A928B',
+  text: '#ECEFEA',
+  muted: '#B0B8B1',
+  accent: '#8FD1B0',
+  onAccent: '#0B2217',
+  accentSoft: '#223A2F',
+  caution: '#F0C370',
+  cautionSoft: '#382C12',
+  danger: '#FFB0A6',
+  dangerSoft: '#41201C',
+  pain: '#E5AE78',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+};
+
+/** Mildest first. The same in both themes, so a day keeps its colour. */
+export const PAIN_SHADES = [
+  { upTo: 2, label: '0–2', fill: '#F4E9D3', text: '#1B211D' },
+  { upTo: 4, label: '3–4', fill: '#E9C98F', text: '#1B211D' },
+  { upTo: 6, label: '5–6', fill: '#D59C54', text: '#1B211D' },
+  { upTo: 8, label: '7–8', fill: '#96561C', text: '#FFFFFF' },
+  { upTo: 10, label: '9–10', fill: '#5E3210', text: '#FFFFFF' },
+] as const;
+
+export const FONTS = { regular: 'Atkinson-Regular', bold: 'Atkinson-Bold' };
+
+export const TYPE = {
+  title: { size: 30, bold: true, maxScale: 1.4 },
+  heading: { size: 20, bold: true, maxScale: 2 },
+  body: { size: 17, bold: false, maxScale: 3 },
+  strong: { size: 17, bold: true, maxScale: 3 },
+  small: { size: 15, bold: false, maxScale: 3 },
+  smallStrong: { size: 15, bold: true, maxScale: 3 },
+  // Five labels share one row, as in the phones' own tab bars.
+  tab: { size: 12, bold: true, maxScale: 1.1 },
+};
+
+export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 };
+export const RADIUS = { field: 14, card: 20, pill: 26 };
+export const TARGET = 44;
+export const COLUMN_WIDTH = 480;
+
+/** From this text scale, things that sat side by side are stacked. */
+export const LARGE_TEXT = 1.4;

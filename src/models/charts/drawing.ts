@@ -1,0 +1,48 @@
+import type { ColorName, Colors } from '@/constants/theme';
+
+/** Painters take their colours from the theme, or from the printed palette. */
+export type Ink = Extract<
+  ColorName,
+  'text' | 'muted' | 'line' | 'accent' | 'accentSoft' | 'pain' | 'sunken'
+>;
+export type Palette = Pick<Colors, Ink>;
+
+export type Mark =
+  | { kind: 'fill'; path: string; ink: Ink }
+  | { kind: 'stroke'; path: string; ink: Ink; width: number; dash?: [number, number] }
+  | {
+      kind: 'label';
+      text: string;
+      x: number;
+      y: number;
+      align: 'start' | 'middle' | 'end';
+      ink: Ink;
+    };
+
+/** A chart, computed once and painted by Skia or as SVG. Paths are SVG path data. */
+export interface Drawing {
+  width: number;
+  height: number;
+  labelSize: number;
+  marks: Mark[];
+}
+
+export interface Frame {
+  width: number;
+  labelSize: number;
+}
+
+export const tenths = (value: number): number => Math.round(value * 10) / 10;
+
+export function linePath(x1: number, y1: number, x2: number, y2: number): string {
+  return `M${tenths(x1)} ${tenths(y1)}L${tenths(x2)} ${tenths(y2)}`;
+}
+
+export function boxPath(x: number, y: number, width: number, height: number): string {
+  return `M${tenths(x)} ${tenths(y)}h${tenths(width)}v${tenths(height)}h${-tenths(width)}Z`;
+}
+
+export function dotPath(x: number, y: number, radius: number): string {
+  const arc = `a${radius} ${radius} 0 1 0`;
+  return `M${tenths(x - radius)} ${tenths(y)}${arc} ${2 * radius} 0${arc} ${-2 * radius} 0Z`;
+}

@@ -1,0 +1,99 @@
+/** A calendar date, `YYYY-MM-DD`. Never an instant, so it survives travel. Days sort as text. */
+export type Day = string;
+
+/** Both ends are included. */
+export interface Period {
+  from: Day;
+  to: Day;
+}
+
+const DAY_MS = 86_400_000;
+const MONTHS =
+  'January February March April May June July August September October November December'.split(
+    ' ',
+  );
+export const WEEKDAYS = 'Sunday Monday Tuesday Wednesday Thursday Friday Saturday'.split(' ');
+
+/** Days since 1970. Per-day loops count in these: date-fns is too slow there on Hermes. */
+export function dayNumber(day: Day): number {
+  return Date.parse(day) / DAY_MS;
+}
+
+export function dayFromNumber(number: number): Day {
+  return new Date(number * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function addDays(day: Day, count: number): Day {
+  return dayFromNumber(dayNumber(day) + count);
+}
+
+export function daysBetween(from: Day, to: Day): number {
+  return dayNumber(to) - dayNumber(from);
+}
+
+export function lastDays(count: number, to: Day): Period {
+  return { from: addDays(to, 1 - count), to };
+}
+
+export function lengthOf({ from, to }: Period): number {
+  return daysBetween(from, to) + 1;
+}
+
+export function isWithin(day: Day, { from, to }: Period): boolean {
+  return day >= from && day <= to;
+}
+
+export function daysOf(period: Period): Day[] {
+  const first = dayNumber(period.from);
+  return Array.from({ length: lengthOf(period) }, (_, index) => dayFromNumber(first + index));
+}
+
+/** The date on the phone's own calendar at that instant. */
+export function localDay(instant: Date): Day {
+  return dayFromNumber(
+    Date.UTC(instant.getFullYear(), instant.getMonth(), instant.getDate()) / DAY_MS,
+  );
+}
+
+/** The instant at which the phone's clock shows that day and `HH:mm`. */
+export function localInstant(day: Day, time = '00:00'): Date {
+  return new Date(`${day}T${time}:00`);
+}
+
+export function yearOf(day: Day): number {
+  return Number(day.slice(0, 4));
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(day: Day): number {
+  return new Date(day).getUTCDay();
+}
+
+const monthName = (day: Day): string => MONTHS[Number(day.slice(5, 7)) - 1] ?? '';
+
+/** "6 Jan" */
+export function formatDayMonth(day: Day): string {
+  return `${Number(day.slice(8))} ${monthName(day).slice(0, 3)}`;
+}
+
+/** "6 Jan 2027" */
+export function formatDay(day: Day): string {
+  return `${formatDayMonth(day)} ${yearOf(day)}`;
+}
+
+/** "January 2027", from a day or a `YYYY-MM`. */
+export function formatMonth(day: Day): string {
+  return `${monthName(day)} ${yearOf(day)}`;
+}
+
+export function formatPeriod({ from, to }: Period): string {
+  return from === to ? formatDay(to) : `${formatDay(from)} to ${formatDay(to)}`;
+}
+
+/** "Today, 6 Jan", "Mon, 4 Jan", or with its year when that is not this one. */
+export function formatNearDay(day: Day, today: Day): string {
+  const name = ['Today', 'Yesterday'][daysBetween(day, today)];
+  if (name) return `${name}, ${formatDayMonth(day)}`;
+  const date = yearOf(day) === yearOf(today) ? formatDayMonth(day) : formatDay(day);
+  return `${WEEKDAYS[weekdayOf(day)]?.slice(0, 3)}, ${date}`;
+}

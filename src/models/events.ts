@@ -1,0 +1,55 @@
+import { addMonths } from 'date-fns/addMonths';
+import * as z from 'zod';
+
+import { EVENT_TYPES } from '@/constants/journal';
+import { TEXT_LIMITS } from '@/constants/limits';
+
+import { type Day, daysBetween, localDay, localInstant } from './day';
+import { dayField, idField, oneOf, optionalText } from './fields';
+import type { Condition, Profile } from './profile';
+
+export const eventSchema = z.object({
+  id: idField,
+  type: oneOf(EVENT_TYPES, 'Choose what kind of event this is.'),
+  date: dayField,
+  note: optionalText(TEXT_LIMITS.line),
+});
+
+export type CareEvent = z.infer<typeof eventSchema>;
+
+export function eventFormSchema(today: Day): typeof eventSchema {
+  return eventSchema.refine(
+    ({ type, date }) => date <= today || type === 'visit' || type === 'surgery',
+    {
+      path: ['date'],
+      message: 'Only a visit or surgery can be in the future.',
+    },
+  );
+}
+
+/** Here and below, `events` are oldest first. */
+export function lastEvent(
+  events: CareEvent[],
+  type: CareEvent['type'],
+  upTo: Day,
+): CareEvent | undefined {
+  return events.filter((event) => event.type === type && event.date <= upTo).at(-1);
+}
+
+export function nextVisit(events: CareEvent[], today: Day): CareEvent | undefined {
+  return events.find((event) => event.type === 'visit' && event.date >= today);
+}
+
+export function countdown(date: Day, today: Day): string {
+  const days = daysBetween(today, date);
+  return ['today', 'tomorrow'][days] ?? `in ${days} days`;
+}
+
+/** The profile's conditions, plus recent surgery when one is recorded in the last 3 months. */
+export function conditionsOn(day: Day, profile: Profile, events: CareEvent[]): Condition[] {
+  const surgery = lastEvent(events, 'surgery', day);
+  const recent = surgery && day <= localDay(addMonths(localInstant(surgery.date), 3));
+  return recent
+    ? [...new Set([...profile.conditions, 'recentSurgery' as const])]
+    : profile.conditions;
+}

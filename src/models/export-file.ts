@@ -1,0 +1,86 @@
+import * as z from 'zod';
+
+import { instantField } from './fields';
+import { idsOf } from './labels';
+import { Problem } from './problem';
+import { COLLECTIONS, type Records, SINGLES } from './records';
+
+const FORMAT = 'spine-patient-tracker';
+const VERSION = 1;
+
+export interface ExportFile {
+  exportedAt: string;
+  /** Sample data, which must never enter real records. */
+  sample: boolean;
+  records: Records;
+}
+
+export function writeExport({ exportedAt, sample, records }: ExportFile): string {
+  return JSON.stringify({ format: FORMAT, version: VERSION, exportedAt, sample, ...records });
+}
+
+function parseJson(text: string): unknown {
+  try {
+    // `trim` also drops a byte order mark.
+    return JSON.parse(text.trim());
+  } catch {
+    if (text.trim() === '') throw new Problem('The file is empty.');
+    throw new Problem(
+      text.includes(FORMAT)
+        ? 'The file is cut off or damaged: it is not complete JSON.'
+        : 'This is not an export from this app: it is not JSON in UTF-8.',
+    );
+  }
+}
+
+function checkVersion(json: unknown): void {
+  const { data } = z.object({ format: z.literal(FORMAT), version: z.int().min(1) }).safeParse(json);
+  if (!data) throw new Problem('This is not an export from this app.');
+  if (data.version > VERSION) {
+    throw new Problem(
+      `The file comes from a newer version of the app (format ${data.version}). Update the app, then try again.`,
+    );
+  }
+}
+
+/** Storing two records under one key would silently drop the first. */
+function checkKeys(records: Records): void {
+  for (const name of idsOf(COLLECTIONS)) {
+    const seen = new Set<string>();
+    records[name].forEach((record: Record<string, unknown>, index) => {
+      const key = COLLECTIONS[name].key
+        .map((field) => `${field} ${String(record[field])}`)
+        .join(' and ');
+      if (seen.has(key))
+        throw new Problem(`The file repeats a record (${name}, record ${index + 1}): ${key}.`);
+      seen.add(key);
+    });
+  }
+}
+
+/** Reads the whole export, or throws a Problem that names the cause. */
+export function readExport(text: string): ExportFile {
+  const json = parseJson(text);
+  checkVersion(json);
+  const { data, error } = z
+    .object({
+      exportedAt: instantField,
+      sample: z.boolean(),
+      ...Object.fromEntries(idsOf(SINGLES).map((name) => [name, SINGLES[name]().nullable()])),
+      ...Object.fromEntries(
+        idsOf(COLLECTIONS).map((name) => [name, z.array(COLLECTIONS[name].schema())]),
+      ),
+    })
+    .safeParse(json);
+  if (error) {
+    const { path, message } = error.issues[0]!;
+    const place = path.map((step, depth) =>
+      typeof step === 'number' ? `${depth === 1 ? 'record' : 'item'} ${step + 1}` : String(step),
+    );
+    throw new Problem(`The file has an invalid record (${place.join(', ')}): ${message}`);
+  }
+  const { exportedAt, sample, ...rest } = data;
+  const records = rest as Records;
+  checkKeys(records);
+  return { exportedAt, sample, records };
+}

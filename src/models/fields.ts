@@ -1,0 +1,47 @@
+import * as z from 'zod';
+
+import { MAX_CHIPS, TEXT_LIMITS } from '@/constants/limits';
+
+import type { Day } from './day';
+import { grouped } from './words';
+
+export const idField = z.string().min(1).max(TEXT_LIMITS.name);
+export const instantField = z.iso.datetime();
+
+export const dayField = z.iso
+  .date('Choose a date.')
+  .refine((day) => day >= '1900' && day < '2200', 'Check the year.');
+
+export function pastDayField(today: Day): typeof dayField {
+  return dayField.refine((day) => day <= today, 'This date cannot be in the future.');
+}
+
+export function tooLong(limit: number): string {
+  return `This is too long. The limit is ${grouped(limit)} characters.`;
+}
+
+export function requiredText(limit: number, whenEmpty = 'This cannot be empty.'): z.ZodString {
+  return z.string(whenEmpty).trim().min(1, whenEmpty).max(limit, tooLong(limit));
+}
+
+/** Null is "not answered"; text of spaces alone becomes that too. */
+export function optionalText(limit: number): z.ZodNullable<z.ZodString> {
+  return z
+    .string()
+    .trim()
+    .max(limit, tooLong(limit))
+    .nullable()
+    .overwrite((text) => text || null);
+}
+
+/** One of the ids in a table of labels. */
+export function oneOf<Id extends string>(
+  labels: Record<Id, unknown>,
+  whenMissing = 'Choose one of the listed answers.',
+): z.ZodEnum<{ [Key in Id]: Key }> {
+  return z.enum(Object.keys(labels), whenMissing) as unknown as z.ZodEnum<{ [Key in Id]: Key }>;
+}
+
+export const chipsField = z
+  .array(requiredText(TEXT_LIMITS.chip))
+  .max(MAX_CHIPS, `Choose at most ${MAX_CHIPS}.`);

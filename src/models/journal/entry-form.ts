@@ -1,0 +1,35 @@
+import * as z from 'zod';
+
+import { TEXT_LIMITS } from '@/constants/limits';
+
+import { tooLong } from '../fields';
+import { onlyFor } from '../labels';
+import { withChip } from './chips';
+import {
+  type EntryAnswers,
+  type EntryDraft,
+  type EntryForm,
+  entrySchema,
+  type JournalEntry,
+  NO_DETAILS,
+} from './entry';
+
+const typedChip = z.string().trim().max(TEXT_LIMITS.chip, tooLong(TEXT_LIMITS.chip));
+
+/** Words typed but not yet added as a chip are saved as one. */
+export const entryFormSchema = entrySchema
+  .omit({ id: true, date: true, updatedAt: true })
+  .extend({ typedTrigger: typedChip, typedRelief: typedChip })
+  .transform(({ typedTrigger, typedRelief, ...answers }) => ({
+    ...answers,
+    triggers: withChip(answers.triggers, typedTrigger),
+    reliefs: withChip(answers.reliefs, typedRelief),
+    regionPain: answers.regions.length > 1 ? onlyFor(answers.regionPain, answers.regions) : {},
+  })) as unknown as z.ZodType<EntryAnswers, EntryForm>;
+
+/** Where the form starts. No pain value is ever chosen for the user. */
+export function openingForm(entry: JournalEntry | null, draft: EntryDraft | null): EntryForm {
+  if (!draft) return { ...NO_DETAILS, pain: null, typedTrigger: '', typedRelief: '', ...entry };
+  const loggedSince = entry !== null && entry.pain !== draft.savedPain;
+  return loggedSince ? { ...draft.form, pain: entry.pain } : draft.form;
+}

@@ -1,0 +1,78 @@
+import * as z from 'zod';
+
+import { BODY_REGIONS, NERVE_SYMPTOMS, WALKING_TOLERANCES } from '@/constants/journal';
+import { TEXT_LIMITS } from '@/constants/limits';
+
+import { chipsField, dayField, idField, instantField, oneOf, optionalText } from '../fields';
+
+const pain = z.int('Choose a pain number from 0 to 10.').min(0).max(10);
+const oneToFive = z.int().min(1).max(5).nullable();
+const region = oneOf(BODY_REGIONS);
+const nerveSymptom = oneOf(NERVE_SYMPTOMS);
+
+const answers = {
+  pain,
+  regions: z.array(region),
+  /** A region's own rating, where the user gave one. */
+  regionPain: z.partialRecord(region, pain),
+  triggers: chipsField,
+  triggerNote: optionalText(TEXT_LIMITS.line),
+  reliefs: chipsField,
+  reliefNote: optionalText(TEXT_LIMITS.line),
+  mood: oneToFive,
+  sleep: oneToFive,
+  note: optionalText(TEXT_LIMITS.note),
+  walkingTolerance: oneOf(WALKING_TOLERANCES).nullable(),
+  /** Empty is "none of these"; null is "not answered". */
+  nerveSymptoms: z.array(nerveSymptom).nullable(),
+  newOrWorse: z.partialRecord(nerveSymptom, z.boolean()),
+};
+
+export const entrySchema = z.object({
+  id: idField,
+  date: dayField,
+  ...answers,
+  updatedAt: instantField,
+});
+
+export type JournalEntry = z.infer<typeof entrySchema>;
+export type BodyRegion = JournalEntry['regions'][number];
+export type EntryAnswers = Omit<JournalEntry, 'id' | 'date' | 'updatedAt'>;
+
+const anyText = z.string().nullable();
+
+/** The form as it stands. Nothing is required or limited yet, so that nothing typed is dropped. */
+export const draftSchema = z.object({
+  date: dayField,
+  /** The entry's pain when the draft was made, to notice a later one-tap log. */
+  savedPain: pain.nullable(),
+  form: z.object({
+    ...answers,
+    pain: pain.nullable(),
+    triggers: z.array(z.string()),
+    reliefs: z.array(z.string()),
+    triggerNote: anyText,
+    reliefNote: anyText,
+    note: anyText,
+    typedTrigger: z.string(),
+    typedRelief: z.string(),
+  }),
+});
+
+export type EntryDraft = z.infer<typeof draftSchema>;
+export type EntryForm = EntryDraft['form'];
+
+export const NO_DETAILS: Omit<EntryAnswers, 'pain'> = {
+  regions: [],
+  regionPain: {},
+  triggers: [],
+  triggerNote: null,
+  reliefs: [],
+  reliefNote: null,
+  mood: null,
+  sleep: null,
+  note: null,
+  walkingTolerance: null,
+  nerveSymptoms: null,
+  newOrWorse: {},
+};

@@ -1,0 +1,107 @@
+import {
+  BODY_REGIONS,
+  LIMB_SITES,
+  NERVE_SYMPTOMS,
+  SPINE_SITES,
+  WALKING_TOLERANCES,
+} from '@/constants/journal';
+
+import { type Average, averageOf } from '../average';
+import { type Day, lengthOf, type Period } from '../day';
+import { idsOf } from '../labels';
+import { counted, grouped, joined, lowerFirst } from '../words';
+import type { BodyRegion, JournalEntry } from './entry';
+
+export function painAverage(entries: JournalEntry[]): Average | null {
+  return averageOf(entries.map((entry) => entry.pain));
+}
+
+export function scaleAverage(entries: JournalEntry[], scale: 'sleep' | 'mood'): Average | null {
+  return averageOf(entries.map((entry) => entry[scale]));
+}
+
+/** "2 of 7 days" */
+export function daysLogged(count: number, period: Period): string {
+  return `${grouped(count)} of ${counted(lengthOf(period), 'day')}`;
+}
+
+export interface RegionAverage extends Average {
+  region: BodyRegion;
+}
+
+function byRegion(
+  entries: JournalEntry[],
+  regions: readonly BodyRegion[],
+  rating: (entry: JournalEntry, region: BodyRegion) => number | undefined,
+): RegionAverage[] {
+  return regions.flatMap((region) => {
+    const days = entries.filter((entry) => entry.regions.includes(region));
+    const average = averageOf(days.map((entry) => rating(entry, region)));
+    return average ? [{ region, ...average }] : [];
+  });
+}
+
+/** A region's own rating, else the day's pain. Worst first. */
+export function painByRegion(entries: JournalEntry[]): RegionAverage[] {
+  return byRegion(
+    entries,
+    idsOf(BODY_REGIONS),
+    (entry, region) => entry.regionPain[region] ?? entry.pain,
+  ).sort((a, b) => b.mean - a.mean);
+}
+
+/** Never borrows the day's pain, unless that day had a single region. */
+export function spineAgainstLimb(entries: JournalEntry[]): RegionAverage[] {
+  return byRegion(
+    entries,
+    [...SPINE_SITES, ...LIMB_SITES],
+    (entry, region) =>
+      entry.regionPain[region] ?? (entry.regions.length === 1 ? entry.pain : undefined),
+  );
+}
+
+export function painBySleep(entries: JournalEntry[]): (Average & { sleep: number })[] {
+  return [1, 2, 3, 4, 5].flatMap((sleep) => {
+    const average = painAverage(entries.filter((entry) => entry.sleep === sleep));
+    return average ? [{ sleep, ...average }] : [];
+  });
+}
+
+export interface Tally {
+  /** Days on which the question was answered at all. */
+  answered: number;
+  /** Most frequent first. */
+  answers: { label: string; days: number; last: Day }[];
+}
+
+function tally<Id extends string>(
+  entries: JournalEntry[],
+  labels: Record<Id, string>,
+  answerOf: (entry: JournalEntry) => readonly Id[] | null,
+): Tally {
+  const answered = entries.filter((entry) => answerOf(entry) !== null);
+  const answers = idsOf(labels).flatMap((id) => {
+    const days = answered.filter((entry) => answerOf(entry)?.includes(id));
+    const last = days.at(-1);
+    return last ? [{ label: labels[id], days: days.length, last: last.date }] : [];
+  });
+  return { answered: answered.length, answers: answers.sort((a, b) => b.days - a.days) };
+}
+
+export function nerveTally(entries: JournalEntry[]): Tally {
+  return tally(entries, NERVE_SYMPTOMS, (entry) => entry.nerveSymptoms);
+}
+
+export function toleranceTally(entries: JournalEntry[]): Tally {
+  return tally(entries, WALKING_TOLERANCES, ({ walkingTolerance: band }) => band && [band]);
+}
+
+/** "Lower back 2, right leg 8" */
+export function describeRegions({ regions, regionPain }: JournalEntry): string {
+  return joined(
+    regions.map((region, index) => {
+      const label = index === 0 ? BODY_REGIONS[region] : lowerFirst(BODY_REGIONS[region]);
+      return region in regionPain ? `${label} ${regionPain[region]}` : label;
+    }),
+  );
+}

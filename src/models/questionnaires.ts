@@ -1,0 +1,138 @@
+import * as z from 'zod';
+
+import { MJOA } from '@/constants/questionnaires/mjoa';
+import { NDI } from '@/constants/questionnaires/ndi';
+import { ODI } from '@/constants/questionnaires/odi';
+
+import { dayField, idField, instantField, oneOf } from './fields';
+import type { WarningSign } from './warning-signs';
+import { signed } from './words';
+
+export interface Wording {
+  version: string;
+  short: string;
+  name: string;
+  about: string;
+  /** An answer's index is its points. */
+  items: { question: string; answers: string[] }[];
+}
+
+export const QUESTIONNAIRES = { odi: ODI, ndi: NDI, mjoa: MJOA };
+export const WORDING_NOTE = 'Adapted wording, self-reported';
+
+export type QuestionnaireType = keyof typeof QUESTIONNAIRES;
+export type Answers = (number | null)[];
+
+/** The highest score in each band, its stored name, and its label. */
+const BANDS: Record<QuestionnaireType, [number, string, string][]> = {
+  odi: [
+    [20, 'minimal', 'Minimal'],
+    [40, 'moderate', 'Moderate'],
+    [60, 'severe', 'Severe'],
+    [80, 'crippled', 'Very severe (61–80%)'],
+    [100, 'bed-bound', 'Extremely severe (81–100%)'],
+  ],
+  ndi: [
+    [9, 'none', 'No disability reported'],
+    [29, 'mild', 'Mild'],
+    [49, 'moderate', 'Moderate'],
+    [69, 'severe', 'Severe'],
+    [100, 'complete', 'Complete'],
+  ],
+  mjoa: [
+    [11, 'severe', 'Severe'],
+    [14, 'moderate', 'Moderate'],
+    [17, 'mild', 'Mild'],
+    [18, 'none', 'No impairment reported'],
+  ],
+};
+
+const bandOf = (type: QuestionnaireType, score: number): [number, string, string] =>
+  BANDS[type].find(([top]) => score <= top)!;
+
+export const topScore = (type: QuestionnaireType): number => BANDS[type].at(-1)![0];
+export const answersNeeded = (type: QuestionnaireType): number => (type === 'mjoa' ? 4 : 8);
+export const countAnswered = (answers: Answers): number =>
+  answers.filter((answer) => answer !== null).length;
+
+/** Null with too few answers, or with answers that this questionnaire does not have. */
+export function scoreAnswers(
+  type: QuestionnaireType,
+  answers: Answers,
+): { score: number; band: string } | null {
+  const { items } = QUESTIONNAIRES[type];
+  const fits =
+    answers.length === items.length &&
+    items.every((item, index) => (answers[index] ?? 0) in item.answers);
+  const answered = countAnswered(answers);
+  if (!fits || answered < answersNeeded(type)) return null;
+  const sum = answers.reduce<number>((total, answer) => total + (answer ?? 0), 0);
+  // Multiplying first keeps 23 of 40 at 58.
+  const score = type === 'mjoa' ? sum : Math.round((20 * sum) / answered);
+  return { score, band: bandOf(type, score)[1] };
+}
+
+export const assessmentSchema = z
+  .object({
+    id: idField,
+    type: oneOf(QUESTIONNAIRES),
+    day: dayField,
+    takenAt: instantField,
+    answers: z.array(z.int().nullable()),
+    score: z.number(),
+    band: z.string(),
+    wordingVersion: z.string(),
+  })
+  .refine(({ type, answers, score }) => scoreAnswers(type, answers)?.score === score, {
+    path: ['score'],
+    message: 'The score does not match the answers.',
+  });
+
+export type Assessment = z.infer<typeof assessmentSchema>;
+
+export function formatScore({ type, score }: Assessment): string {
+  return type === 'mjoa' ? `${score} of 18` : `${score}%`;
+}
+
+export function bandLabel({ type, score }: Assessment): string {
+  return bandOf(type, score)[2];
+}
+
+export function answeredNote({ answers }: Assessment): string {
+  return `${countAnswered(answers)} of ${answers.length} answered`;
+}
+
+export function compareScores(
+  before: Assessment,
+  now: Assessment,
+): { text: string; matters: boolean } {
+  const points = now.score - before.score;
+  if (points === 0) return { text: 'No change', matters: false };
+  const isMjoa = now.type === 'mjoa';
+  const mjoaStep = before.score >= 15 ? 1 : before.score >= 12 ? 2 : 3;
+  const better = isMjoa ? points > 0 : points < 0;
+  return {
+    text: `${signed(points)}, ${better ? 'better' : 'worse'}`,
+    matters: Math.abs(points) >= (isMjoa ? mjoaStep : 10),
+  };
+}
+
+const BLADDER_ITEM = 3;
+
+/** A low or lower bladder answer may be long-standing, so the patient is asked whether it is new. */
+export function needsBladderQuestion(
+  type: QuestionnaireType,
+  answers: Answers,
+  last: Assessment | null,
+): boolean {
+  const bladder = answers[BLADDER_ITEM] ?? null;
+  return (
+    type === 'mjoa' &&
+    bladder !== null &&
+    (bladder <= 1 || bladder < (last?.answers[BLADDER_ITEM] ?? 0))
+  );
+}
+
+export function signsOfResult(now: Assessment, before: Assessment | undefined): WarningSign[] {
+  return now.type === 'mjoa' && before && now.score < before.score ? ['mjoaFall'] : [];
+}

@@ -1,0 +1,86 @@
+import * as z from 'zod';
+
+import { providerSchema } from './doctors';
+import { eventSchema } from './events';
+import { exerciseLogSchema } from './exercises';
+import { instantField } from './fields';
+import { historySchema, imagingSchema, medicationSchema } from './history';
+import { draftSchema, entrySchema } from './journal/entry';
+import { profileSchema } from './profile';
+import { assessmentSchema } from './questionnaires';
+import { settingsSchema } from './settings';
+import {
+  alertSchema,
+  baselineResetSchema,
+  baselineSchema,
+  gaitSampleSchema,
+  walkingScoreSchema,
+} from './walking/records';
+import { warningReportSchema } from './warning-signs';
+
+/**
+ * Every kind of record, under its table and export name. `key` identifies a record. `order` sorts
+ * lists, and its first field is the one that date ranges apply to. Schemas are built on first use.
+ */
+export const COLLECTIONS = {
+  journalEntries: { schema: () => entrySchema, key: ['date'], order: ['date'] },
+  entryDrafts: { schema: () => draftSchema, key: ['date'], order: ['date'] },
+  warningReports: {
+    schema: () => warningReportSchema,
+    key: ['date', 'source'],
+    order: ['date', 'source'],
+  },
+  events: { schema: () => eventSchema, key: ['id'], order: ['date', 'id'] },
+  medications: { schema: () => medicationSchema, key: ['id'], order: ['name', 'id'] },
+  imaging: { schema: () => imagingSchema, key: ['id'], order: ['date', 'id'] },
+  gaitSamples: { schema: () => gaitSampleSchema, key: ['day', 'metric'], order: ['day', 'metric'] },
+  baselineResets: { schema: () => baselineResetSchema, key: ['day'], order: ['day'] },
+  baselines: {
+    schema: () => baselineSchema,
+    key: ['generation', 'metric'],
+    order: ['generation', 'metric'],
+  },
+  walkingScores: { schema: () => walkingScoreSchema, key: ['day'], order: ['day'] },
+  alerts: { schema: () => alertSchema, key: ['id'], order: ['day', 'metric', 'id'] },
+  assessmentResults: {
+    schema: () => assessmentSchema,
+    key: ['id'],
+    order: ['day', 'takenAt', 'id'],
+  },
+  exerciseLogs: {
+    schema: () => exerciseLogSchema,
+    key: ['day', 'exerciseId'],
+    order: ['day', 'exerciseId'],
+  },
+  favoriteProviders: { schema: () => providerSchema, key: ['id'], order: ['name', 'id'] },
+} as const;
+
+/** Records of which there is at most one. */
+export const SINGLES = {
+  profile: () => profileSchema,
+  history: () => historySchema,
+  settings: () => settingsSchema,
+};
+
+/** What a restore replaced, as export text. The one table that is not exported. */
+export const restoreCopySchema = (): z.ZodObject<{
+  savedAt: typeof instantField;
+  file: z.ZodString;
+}> => z.object({ savedAt: instantField, file: z.string() });
+
+export type CollectionName = keyof typeof COLLECTIONS;
+export type SingleName = keyof typeof SINGLES;
+
+export type RecordOf<Name extends CollectionName> = z.infer<
+  ReturnType<(typeof COLLECTIONS)[Name]['schema']>
+>;
+export type KeyOf<Name extends CollectionName> = Pick<
+  RecordOf<Name>,
+  (typeof COLLECTIONS)[Name]['key'][number] & keyof RecordOf<Name>
+>;
+export type SingleOf<Name extends SingleName> = z.infer<ReturnType<(typeof SINGLES)[Name]>>;
+export type RestoreCopy = z.infer<ReturnType<typeof restoreCopySchema>>;
+
+export type Records = { [Name in SingleName]: SingleOf<Name> | null } & {
+  [Name in CollectionName]: RecordOf<Name>[];
+};

@@ -1,0 +1,41 @@
+import type { Day } from './day';
+import type { QuestionnaireType } from './questionnaires';
+import type { Metric } from './walking/metrics';
+
+export type TabName = 'Today' | 'Journal' | 'Walking' | 'Exercises' | 'More';
+
+/** Without an id, the form adds a new record. */
+type Editing = { id?: string };
+
+export type Routes = {
+  Tabs: { screen: TabName } | undefined;
+  Entry: { date: Day };
+  Event: Editing;
+  Help: undefined;
+  Reminder: undefined;
+  Measure: { metric: Metric };
+  Alert: { id: string };
+  AlertHistory: undefined;
+  Baseline: undefined;
+  Summary: undefined;
+  Questions: undefined;
+  History: undefined;
+  Medication: Editing;
+  Imaging: Editing;
+  Questionnaires: undefined;
+  Questionnaire: { type: QuestionnaireType };
+  Results: { type: QuestionnaireType };
+  Exercise: { id: string };
+  Doctors: undefined;
+  Favourites: undefined;
+  Provider: Editing;
+  Profile: undefined;
+  Lock: undefined;
+  Backup: undefined;
+  DeleteAll: undefined;
+  Disclaimer: undefined;
+};
+
+export interface ScreenProps<Name extends keyof Routes> {
+  route: { params: Routes[Name] };
+}

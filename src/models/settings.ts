@@ -1,0 +1,19 @@
+import * as z from 'zod';
+
+import { instantField } from './fields';
+
+export const settingsSchema = z.object({
+  /** `HH:mm`, or null when the reminder is off. */
+  reminderTime: z.iso.time({ precision: -1 }).nullable(),
+  /** Whether the user chose to connect the health store. */
+  readsHealth: z.boolean(),
+  lastExportAt: instantField.nullable(),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+  reminderTime: null,
+  readsHealth: false,
+  lastExportAt: null,
+};

@@ -1,0 +1,109 @@
+import type { Day } from './day';
+import type { ChipCount } from './journal/chips';
+import { idsOf } from './labels';
+import { Problem } from './problem';
+import type { Profile } from './profile';
+import {
+  type CollectionName,
+  COLLECTIONS,
+  type KeyOf,
+  type RecordOf,
+  type Records,
+  type RestoreCopy,
+  type SingleName,
+  type SingleOf,
+  SINGLES,
+} from './records';
+import { DEFAULT_SETTINGS, type Settings } from './settings';
+import type { GaitSample } from './walking/records';
+
+export interface Filter<Row> {
+  from?: Day;
+  to?: Day;
+  where?: Partial<Row>;
+}
+
+export interface Query<Row> extends Filter<Row> {
+  newestFirst?: boolean;
+  limit?: number;
+}
+
+/** A read that fails rejects. It never passes for an empty result. */
+export interface Repository<Row, Key> {
+  list(query?: Query<Row>): Promise<Row[]>;
+  last(filter?: Filter<Row>): Promise<Row | null>;
+  count(filter?: Filter<Row>): Promise<number>;
+  get(key: Key): Promise<Row | null>;
+  /** Adds or replaces, all or nothing. */
+  put(rows: Row | Row[]): Promise<void>;
+  remove(key: Key): Promise<void>;
+  removeAll(filter?: Filter<Row>): Promise<void>;
+}
+
+export interface Single<Row> {
+  get(): Promise<Row | null>;
+  put(row: Row | null): Promise<void>;
+}
+
+export type Tables = { [Name in CollectionName]: Repository<RecordOf<Name>, KeyOf<Name>> } & {
+  [Name in SingleName]: Single<SingleOf<Name>>;
+} & {
+  restoreCopy: Single<RestoreCopy>;
+  journalEntries: {
+    /** How often each spelling was used, over the whole journal. */
+    chipCounts(kind: 'triggers' | 'reliefs'): Promise<ChipCount[]>;
+    countChangedSince(instant: string): Promise<{ count: number; firstDate: Day | null }>;
+  };
+  gaitSamples: {
+    /** Each measure's latest sample on or before a day. */
+    latest(upTo: Day): Promise<GaitSample[]>;
+  };
+};
+
+export type TableName = keyof Tables;
+
+export type Store = Tables & {
+  /** All or nothing. Use only the tables handed in: the store's own wait for the transaction. */
+  transaction<Result>(work: (tables: Tables) => Promise<Result>): Promise<Result>;
+  /** Calls back after each commit with the tables written. Returns a way to stop. */
+  onChange(listener: (tables: ReadonlySet<TableName>) => void): () => void;
+  close(): Promise<void>;
+};
+
+export async function readProfile(tables: Tables): Promise<Profile> {
+  const profile = await tables.profile.get();
+  if (!profile) throw new Problem('There is no profile yet.');
+  return profile;
+}
+
+export function changeProfile(store: Store, changes: Partial<Profile>): Promise<void> {
+  return store.transaction(async (tables) =>
+    tables.profile.put({ ...(await readProfile(tables)), ...changes }),
+  );
+}
+
+export async function readSettings(tables: Tables): Promise<Settings> {
+  return (await tables.settings.get()) ?? DEFAULT_SETTINGS;
+}
+
+export function changeSettings(store: Store, changes: Partial<Settings>): Promise<void> {
+  return store.transaction(async (tables) =>
+    tables.settings.put({ ...(await readSettings(tables)), ...changes }),
+  );
+}
+
+/** Call this and `replaceRecords` inside a transaction. */
+export async function readRecords(tables: Tables): Promise<Records> {
+  const records: Partial<Record<keyof Records, unknown>> = {};
+  for (const name of idsOf(SINGLES)) records[name] = await tables[name].get();
+  for (const name of idsOf(COLLECTIONS)) records[name] = await tables[name].list();
+  return records as Records;
+}
+
+export async function replaceRecords(tables: Tables, records: Records): Promise<void> {
+  for (const name of idsOf(SINGLES)) await tables[name].put(records[name] as never);
+  for (const name of idsOf(COLLECTIONS)) {
+    await tables[name].removeAll();
+    await tables[name].put(records[name] as never);
+  }
+}

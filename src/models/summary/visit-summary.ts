@@ -1,0 +1,116 @@
+import { SCORE_METHOD } from '@/constants/walking';
+
+import { alertMarkers, eventMarkers, painPanel } from '../charts/panels';
+import { daysBetween, formatDay, formatPeriod, lengthOf } from '../day';
+import { lastEvent } from '../events';
+import { patientLine, type Report, type Section, section } from '../report/report';
+import { counted, joined } from '../words';
+import {
+  complaintSection,
+  eventsSection,
+  historySections,
+  imagingSection,
+  medicinesSection,
+  questionsSection,
+  safetySection,
+} from './history-sections';
+import {
+  dailyLog,
+  journalDetails,
+  nerveSection,
+  painChange,
+  painSection,
+  warningSection,
+} from './journal-sections';
+import type { SummaryData, SummarySection } from './options';
+import { questionnaireSection } from './questionnaire-section';
+import { otherMeasures, walkingPanels, walkingSection } from './walking-sections';
+
+type IsOn = (id: SummarySection) => boolean;
+
+/** Pain and walking on the same dates. Walking from before the period gets a chart of its own. */
+function charts(data: SummaryData, on: IsOn): { timeline: Section; earlierWalking: Section } {
+  const { period, walkingPeriod } = data;
+  const markers = [
+    ...(on('events') ? eventMarkers(data.events) : []),
+    ...(on('walking') ? alertMarkers(data.alerts) : []),
+  ];
+  const pain = on('journal') && data.entries.length > 0 ? [painPanel(data.entries)] : [];
+  const walking = on('walking') ? walkingPanels(data) : [];
+  const [together, apart] =
+    walkingPeriod === period ? [[...pain, ...walking], []] : [pain, walking];
+  return {
+    timeline: section('Timeline', [
+      together.length > 0 && { kind: 'chart', chart: { period, panels: together, markers } },
+    ]),
+    earlierWalking: section('Last recorded walking', [
+      apart.length > 0 && {
+        kind: 'chart',
+        chart: { period: walkingPeriod, panels: apart, markers },
+      },
+    ]),
+  };
+}
+
+/** Records in, document out. A section that is off appears nowhere. */
+export function visitSummary(data: SummaryData, sections: readonly SummarySection[]): Report {
+  const { period, today, profile, isSample } = data;
+  const on: IsOn = (id) => sections.includes(id);
+  const when = (
+    id: SummarySection,
+    ...builders: ((data: SummaryData) => Section | Section[])[]
+  ): Section[] => (on(id) ? builders.flatMap((build) => build(data)) : []);
+  const { timeline, earlierWalking } = charts(data, on);
+  const surgery = on('events') && lastEvent(data.events, 'surgery', period.to);
+  const thresholds = joined([
+    on('journal') && '2 points of pain',
+    on('questionnaires') && '10 on the ODI or NDI, 1–3 on the mJOA',
+    on('walking') && '0.10 m/s',
+  ]);
+
+  return {
+    title: 'Spine visit summary',
+    patient: patientLine(profile, today, isSample),
+    intro: joined(
+      [
+        `${formatPeriod(period)} (${counted(lengthOf(period), 'day')}).`,
+        on('walking') ? 'Patient-reported, with walking measured by phone.' : 'Patient-reported.',
+        surgery &&
+          `Surgery ${formatDay(surgery.date)}, ${counted(daysBetween(surgery.date, today), 'day')} ago.`,
+        period.to !== today && `Printed ${formatDay(today)}.`,
+      ],
+      ' ',
+    ),
+    footnote: joined(
+      [
+        thresholds && `* A change large enough to matter: ${thresholds}.`,
+        on('walking') && SCORE_METHOD,
+        'This summary is not a diagnosis and does not replace professional medical advice.',
+      ],
+      ' ',
+    ),
+    fileName: `spine-summary-${today}.pdf`,
+    front: [
+      ...when('warningSigns', warningSection),
+      ...when('history', () => complaintSection(data, on('journal') ? painChange(data) : null)),
+      ...when('journal', painSection, nerveSection),
+      ...when('questionnaires', questionnaireSection),
+      ...when('walking', walkingSection),
+      timeline,
+      ...when('medicines', safetySection),
+      ...when('questions', questionsSection),
+    ],
+    parts: [
+      [
+        earlierWalking,
+        ...when('history', historySections),
+        ...when('medicines', medicinesSection),
+        ...when('imaging', imagingSection),
+        ...when('events', eventsSection),
+        ...when('journal', journalDetails),
+        ...when('walking', otherMeasures),
+      ],
+      on('journal') ? when('dailyLog', dailyLog) : [],
+    ],
+  };
+}

@@ -1,0 +1,173 @@
+import { MEASURES, STATUS_LABELS } from '@/constants/walking';
+
+import { measurePanel } from '../charts/panels';
+import type { Panel } from '../charts/time-chart';
+import {
+  addDays,
+  type Day,
+  daysBetween,
+  formatDay,
+  formatPeriod,
+  isWithin,
+  type Period,
+} from '../day';
+import { daysLogged } from '../journal/statistics';
+import { type Block, type Line, line, type Section, section, type Table } from '../report/report';
+import { baselineOn, isUsable } from '../walking/baseline';
+import { isPercent, type Metric, METRICS } from '../walking/metrics';
+import { recentAverage, stoppedNotice, usualOf } from '../walking/overview';
+import type { Alert, BaselineReset } from '../walking/records';
+import { formatDifference, formatNumber, formatValue } from '../walking/units';
+import { counted, joined, lowerFirst } from '../words';
+import type { SummaryData } from './options';
+
+const MAIN: Metric[] = ['speed', 'steps'];
+const SPEED_THAT_MATTERS = 0.1;
+const SHORTEST_GAP = 3;
+
+// Clinicians read m/s, whatever the patient's locale.
+const value = (metric: Metric, amount: number): string => formatValue(metric, amount, 'metric');
+
+const daysWith = ({ samples }: SummaryData, metric: Metric): Day[] =>
+  samples.filter((sample) => sample.metric === metric && !sample.partial).map(({ day }) => day);
+
+function measureTable(data: SummaryData, metrics: Metric[]): Table {
+  const rows = metrics.map((metric) => {
+    const { label } = MEASURES[metric];
+    const recent = recentAverage(data.samples, metric);
+    const usual = usualOf(data.walking, metric);
+    const baseline = usual ? value(metric, usual.mean) : 'Not set';
+    if (!recent) return [label, baseline, 'Not available', '', ''];
+    const matters =
+      usual &&
+      metric === 'speed' &&
+      Math.abs(recent.mean - usual.mean) >= SPEED_THAT_MATTERS - 1e-9;
+    const change = usual
+      ? formatDifference(metric, recent.mean, usual.mean).replace('level with', 'Level')
+      : '';
+    const latest = `${value(metric, recent.mean)}, to ${formatDay(recent.period.to)}`;
+    return [
+      label,
+      baseline,
+      latest,
+      `${change}${matters ? '*' : ''}`,
+      daysLogged(daysWith(data, metric).length, data.walkingPeriod).replace(/ days?$/, ''),
+    ];
+  });
+  const changeShare = metrics.some(isPercent) ? 0.19 : 0.16;
+  return {
+    kind: 'table',
+    rows,
+    columns: [
+      ['Measure', 0.19],
+      ['Baseline', 0.15],
+      ['Last week with data', 0.52 - changeShare],
+      ['Change', changeShare],
+      ['Days', 0.14],
+    ],
+  };
+}
+
+function gapsIn(days: Day[], { from, to }: Period): Period[] {
+  const edges = [addDays(from, -1), ...days, to];
+  return edges.slice(1).flatMap((day, index) => {
+    const before = edges[index]!;
+    return daysBetween(before, day) > SHORTEST_GAP
+      ? [{ from: addDays(before, 1), to: addDays(day, -1) }]
+      : [];
+  });
+}
+
+function gapLine(data: SummaryData): Line | null {
+  const metric = MAIN.find((one) => daysWith(data, one).length > 0);
+  const gaps = metric ? gapsIn(daysWith(data, metric), data.walkingPeriod).reverse() : [];
+  if (!metric || gaps.length === 0) return null;
+  const more = gaps.length > 3 && `and ${counted(gaps.length - 3, 'earlier gap')}`;
+  return line(
+    `${joined([...gaps.slice(0, 3).map(formatPeriod), more], '; ')}.`,
+    `Gaps in ${lowerFirst(MEASURES[metric].label)}:`,
+  );
+}
+
+function alertLine({ day, direction, changes }: Alert): Line {
+  const figures = changes.map(
+    ({ metric, value: now, usual }) =>
+      `${lowerFirst(MEASURES[metric].label)} ${formatDifference(metric, now, usual)} baseline (${value(metric, now)} against ${formatNumber(metric, usual, 'metric')})`,
+  );
+  return line(
+    `${figures.join('; ')}.`,
+    `${direction === 'worse' ? 'Alert' : 'Faster'}, ${formatDay(day)}:`,
+  );
+}
+
+function resetLine({ day }: BaselineReset, { walking }: SummaryData): Line {
+  const before = MAIN.flatMap((metric) => {
+    const baseline = baselineOn(addDays(day, -1), metric, walking);
+    return baseline && isUsable(baseline) ? [value(metric, baseline.mean)] : [];
+  });
+  return line(
+    `by the patient. Before it: ${before.join(', ') || 'not set'}.`,
+    `Baseline reset, ${formatDay(day)}:`,
+  );
+}
+
+function statusLine({ walking }: SummaryData): Line {
+  const { score, stepsOnly } = walking;
+  const usual = usualOf(walking, 'speed') ?? usualOf(walking, 'steps');
+  const hasStatus = score && score.status !== 'noData';
+  return line(
+    joined(
+      [
+        usual
+          ? `Baseline from ${formatPeriod({ from: usual.fromDay, to: usual.toDay })}.`
+          : 'Too few days yet for a baseline.',
+        hasStatus &&
+          `Status on ${formatDay(score.day)}: ${STATUS_LABELS[score.status]}${score.score === null ? '' : `, score ${score.score}`}.`,
+        stepsOnly && 'This phone records steps only.',
+      ],
+      ' ',
+    ),
+  );
+}
+
+export function walkingSection(data: SummaryData): Section {
+  const { walking, walkingPeriod, period, samples } = data;
+  if (samples.length === 0) return section('Walking', [line('No walking data was recorded.')]);
+  const stopped = stoppedNotice(walking);
+  const covered = { from: walkingPeriod.from, to: period.to };
+  // The last reset always shows: without it a slower walk could pass for the usual one.
+  const resets = walking.resets
+    .filter(({ day }) => day <= period.to)
+    .filter(({ day }, index, all) => day >= covered.from || index === all.length - 1);
+  const dated = [
+    ...data.alerts
+      .filter(({ day, withdrawn }) => !withdrawn && isWithin(day, covered))
+      .map((alert) => ({ day: alert.day, block: alertLine(alert) })),
+    ...resets.map((reset) => ({ day: reset.day, block: resetLine(reset, data) })),
+  ].sort((a, b) => daysBetween(a.day, b.day));
+
+  return section('Walking', [
+    measureTable(data, MAIN),
+    stopped &&
+      line('The patient is advised to contact a clinician if walking has become harder.', stopped),
+    walkingPeriod !== period &&
+      line(`No walking data in this period. These figures are for ${formatPeriod(walkingPeriod)}.`),
+    statusLine(data),
+    gapLine(data),
+    ...dated.map(({ block }) => block),
+  ]);
+}
+
+export function walkingPanels({ samples, walking }: SummaryData): Panel[] {
+  return MAIN.map((metric) =>
+    measurePanel(metric, samples, { units: 'metric', usual: usualOf(walking, metric) }),
+  ).filter(({ points }) => points.length > 0);
+}
+
+export function otherMeasures(data: SummaryData): Section {
+  const others = METRICS.filter((metric) => !MAIN.includes(metric));
+  const blocks: Block[] = others.some((metric) => daysWith(data, metric).length > 0)
+    ? [measureTable(data, others)]
+    : [];
+  return section('Other walking measures', blocks);
+}

@@ -1,0 +1,48 @@
+import { MEASURES } from '@/constants/walking';
+
+import type { Day } from '../day';
+import { idsOf } from '../labels';
+
+export type Metric = keyof typeof MEASURES;
+export const METRICS = idsOf(MEASURES);
+
+/** In m/s, m, percent as 0–100, or a count. */
+export interface DailyValue {
+  day: Day;
+  value: number;
+}
+
+export interface Reading extends DailyValue {
+  metric: Metric;
+}
+
+export function isPercent(metric: Metric): boolean {
+  return MEASURES[metric].unit === '%';
+}
+
+/** An impossible value counts as missing. */
+export function isPossible(metric: Metric, value: number): boolean {
+  return isPercent(metric) ? value >= 0 && value <= 100 : value > 0 && value < Infinity;
+}
+
+/** 1 where a rise is worse, −1 where a fall is. */
+export function worseSign(metric: Metric): 1 | -1 {
+  return metric === 'asymmetry' || metric === 'doubleSupport' ? 1 : -1;
+}
+
+/** Speed, step length and double support move together, so they share their alerts. */
+export function groupOf(metric: Metric): Metric {
+  return metric === 'stepLength' || metric === 'doubleSupport' ? 'speed' : metric;
+}
+
+/** How many days back a value still speaks for today. Steadiness comes weekly. */
+export function recentDays(metric: Metric): number {
+  return metric === 'steadiness' ? 14 : 7;
+}
+
+const TOLERANCE = 1e-9;
+
+/** False when either side is missing (NaN). */
+export function atLeast(value: number, bound: number): boolean {
+  return value >= bound - TOLERANCE;
+}

@@ -1,0 +1,81 @@
+import * as z from 'zod';
+
+import { MEASURES, STATUS_LABELS } from '@/constants/walking';
+
+import { dayField, idField, instantField, oneOf } from '../fields';
+import { isPossible } from './metrics';
+
+const metric = oneOf(MEASURES);
+
+export const gaitSampleSchema = z
+  .object({
+    id: idField,
+    metric,
+    day: dayField,
+    value: z.number(),
+    unit: z.string(),
+    /** Read before its day was over. Shown, but never judged. */
+    partial: z.boolean(),
+  })
+  .refine((sample) => isPossible(sample.metric, sample.value), {
+    path: ['value'],
+    message: 'This value is impossible.',
+  });
+
+export const baselineResetSchema = z.object({
+  /** The first day scored against the new baseline. */
+  day: dayField,
+  /** The first day whose values count toward it. */
+  countFrom: dayField,
+});
+
+export const baselineSchema = z.object({
+  metric,
+  /** 0 for the first baseline, 1 after the first reset, and so on. */
+  generation: z.int().min(0),
+  mean: z.number(),
+  sd: z.number().min(0),
+  fromDay: dayField,
+  toDay: dayField,
+  daysUsed: z.int().min(1),
+});
+
+/** A rule that held on `day`, with the figures behind it. */
+const changeSchema = z.object({
+  metric,
+  rule: z.enum(['sudden', 'drift', 'stopped', 'better']),
+  day: dayField,
+  days: z.int().min(1),
+  value: z.number(),
+  usual: z.number(),
+});
+
+export const walkingScoreSchema = z.object({
+  day: dayField,
+  score: z.int().min(0).max(100).nullable(),
+  status: oneOf(STATUS_LABELS),
+  metricZ: z.partialRecord(metric, z.number()),
+  /** Each measure's latest change in the 7 days ending that day. */
+  changes: z.array(changeSchema),
+});
+
+export const alertSchema = z.object({
+  id: idField,
+  createdAt: instantField,
+  day: dayField,
+  metric,
+  direction: z.enum(['worse', 'better']),
+  message: z.string(),
+  changes: z.array(changeSchema),
+  acknowledged: z.boolean(),
+  /** Late or corrected data no longer supports it. */
+  withdrawn: z.boolean(),
+});
+
+export type GaitSample = z.infer<typeof gaitSampleSchema>;
+export type BaselineReset = z.infer<typeof baselineResetSchema>;
+export type Baseline = z.infer<typeof baselineSchema>;
+export type Change = z.infer<typeof changeSchema>;
+export type WalkingScore = z.infer<typeof walkingScoreSchema>;
+export type WalkingStatus = WalkingScore['status'];
+export type Alert = z.infer<typeof alertSchema>;
