@@ -1,0 +1,1 @@
+export { type Databases, databases } from './databases';

@@ -1,0 +1,42 @@
+import { Problem } from '@/models/problem';
+
+import type { Driver } from './driver';
+import { storageProblem } from './failures';
+
+export async function atomically<Result>(
+  driver: Driver,
+  work: () => Promise<Result>,
+): Promise<Result> {
+  await driver.exec('BEGIN');
+  try {
+    const result = await work();
+    await driver.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // After some errors, such as a full disk, SQLite has already rolled back.
+    await driver.exec('ROLLBACK').catch(() => undefined);
+    throw error;
+  }
+}
+
+/** Brings a database up to date in one transaction. One that is newer or unreadable is not written to. */
+export async function migrate(driver: Driver, migrations: string[]): Promise<void> {
+  try {
+    const [row] = await driver.query('PRAGMA user_version', []);
+    const version = Number(row?.user_version);
+    if (version > migrations.length) {
+      throw new Problem(
+        'Your records were saved by a newer version of this app, and have been left untouched. Update the app to open them.',
+      );
+    }
+    // Deleted text is overwritten in the file, not just unlinked.
+    await driver.exec('PRAGMA secure_delete = ON');
+    if (version === migrations.length) return;
+    await atomically(driver, async () => {
+      for (const step of migrations.slice(version)) await driver.exec(step);
+      await driver.exec(`PRAGMA user_version = ${migrations.length}`);
+    });
+  } catch (error) {
+    throw storageProblem(error, 'Your records could not be opened. They have been left untouched.');
+  }
+}

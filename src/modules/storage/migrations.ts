@@ -1,0 +1,62 @@
+/** Step n takes a database from `user_version` n to n + 1. A released step is never edited. */
+export const MIGRATIONS = [
+  `
+CREATE TABLE profile (
+  slot INTEGER PRIMARY KEY DEFAULT 1 CHECK (slot = 1), birthYear INTEGER NOT NULL, sex TEXT NOT NULL,
+  region TEXT NOT NULL, conditions TEXT NOT NULL, lockEnabled INTEGER NOT NULL,
+  disclaimerAcceptedAt TEXT NOT NULL, name TEXT, birthDate TEXT, questions TEXT NOT NULL);
+CREATE TABLE history (
+  slot INTEGER PRIMARY KEY DEFAULT 1 CHECK (slot = 1), onsetDate TEXT, symptoms TEXT NOT NULL,
+  newOrWorse TEXT NOT NULL, pattern TEXT, timeOfDay TEXT NOT NULL, radiation TEXT, radiationSide TEXT,
+  worseWith TEXT NOT NULL, betterWith TEXT NOT NULL, bloodThinners TEXT, bloodThinnersDetail TEXT,
+  allergies TEXT, allergiesDetail TEXT, nicotine TEXT, priorTreatments TEXT NOT NULL,
+  treatmentResults TEXT NOT NULL, earlierSurgery TEXT, earlierSurgeryDetail TEXT, goals TEXT,
+  completedSteps INTEGER NOT NULL);
+CREATE TABLE settings (
+  slot INTEGER PRIMARY KEY DEFAULT 1 CHECK (slot = 1), reminderTime TEXT,
+  readsHealth INTEGER NOT NULL, lastExportAt TEXT);
+CREATE TABLE restoreCopy (
+  slot INTEGER PRIMARY KEY DEFAULT 1 CHECK (slot = 1), savedAt TEXT NOT NULL, file TEXT NOT NULL);
+
+CREATE TABLE journalEntries (
+  date TEXT PRIMARY KEY NOT NULL, id TEXT NOT NULL, pain INTEGER NOT NULL CHECK (pain BETWEEN 0 AND 10),
+  regions TEXT NOT NULL, regionPain TEXT NOT NULL, triggers TEXT NOT NULL, triggerNote TEXT,
+  reliefs TEXT NOT NULL, reliefNote TEXT, mood INTEGER, sleep INTEGER, note TEXT,
+  walkingTolerance TEXT, nerveSymptoms TEXT, newOrWorse TEXT NOT NULL, updatedAt TEXT NOT NULL);
+CREATE INDEX journalEntriesByUpdate ON journalEntries (updatedAt, date);
+CREATE TABLE entryDrafts (date TEXT PRIMARY KEY NOT NULL, savedPain INTEGER, form TEXT NOT NULL);
+CREATE TABLE warningReports (
+  date TEXT NOT NULL, source TEXT NOT NULL, signs TEXT NOT NULL, PRIMARY KEY (date, source));
+CREATE TABLE events (id TEXT PRIMARY KEY NOT NULL, type TEXT NOT NULL, date TEXT NOT NULL, note TEXT);
+
+CREATE TABLE gaitSamples (
+  day TEXT NOT NULL, metric TEXT NOT NULL, id TEXT NOT NULL, value REAL NOT NULL, unit TEXT NOT NULL,
+  partial INTEGER NOT NULL, PRIMARY KEY (day, metric)) WITHOUT ROWID;
+CREATE INDEX gaitSamplesByMetric ON gaitSamples (metric, day);
+CREATE TABLE baselineResets (day TEXT PRIMARY KEY NOT NULL, countFrom TEXT NOT NULL);
+CREATE TABLE baselines (
+  generation INTEGER NOT NULL, metric TEXT NOT NULL, mean REAL NOT NULL, sd REAL NOT NULL,
+  fromDay TEXT NOT NULL, toDay TEXT NOT NULL, daysUsed INTEGER NOT NULL, PRIMARY KEY (generation, metric));
+CREATE TABLE walkingScores (
+  day TEXT PRIMARY KEY NOT NULL, score INTEGER, status TEXT NOT NULL, metricZ TEXT NOT NULL,
+  changes TEXT NOT NULL);
+CREATE TABLE alerts (
+  id TEXT PRIMARY KEY NOT NULL, createdAt TEXT NOT NULL, day TEXT NOT NULL, metric TEXT NOT NULL,
+  direction TEXT NOT NULL, message TEXT NOT NULL, changes TEXT NOT NULL,
+  acknowledged INTEGER NOT NULL, withdrawn INTEGER NOT NULL);
+
+CREATE TABLE medications (
+  id TEXT PRIMARY KEY NOT NULL, name TEXT NOT NULL COLLATE NOCASE, dose TEXT, frequency TEXT, since TEXT,
+  active INTEGER NOT NULL, labelSetId TEXT);
+CREATE TABLE imaging (
+  id TEXT PRIMARY KEY NOT NULL, type TEXT NOT NULL, date TEXT NOT NULL, region TEXT NOT NULL, findings TEXT);
+CREATE TABLE assessmentResults (
+  id TEXT PRIMARY KEY NOT NULL, type TEXT NOT NULL, day TEXT NOT NULL, takenAt TEXT NOT NULL,
+  answers TEXT NOT NULL, score REAL NOT NULL, band TEXT NOT NULL, wordingVersion TEXT NOT NULL);
+CREATE TABLE exerciseLogs (
+  day TEXT NOT NULL, exerciseId TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (day, exerciseId));
+CREATE TABLE favoriteProviders (
+  id TEXT PRIMARY KEY NOT NULL, name TEXT NOT NULL COLLATE NOCASE, specialty TEXT NOT NULL, phone TEXT,
+  addressText TEXT, lat REAL, lon REAL);
+`,
+];

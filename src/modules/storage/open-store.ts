@@ -1,0 +1,65 @@
+import type { Store, TableName } from '@/models/store';
+
+import type { Driver } from './driver';
+import { READ_FAILED, storageProblem, WRITE_FAILED } from './failures';
+import { atomically, migrate } from './migrate';
+import { MIGRATIONS } from './migrations';
+import type { Access, Statement } from './repository';
+import { tablesOver } from './tables';
+
+/** One connection behind one queue: overlapping transactions on it would corrupt each other. */
+export async function openStore(driver: Driver, migrations = MIGRATIONS): Promise<Store> {
+  await migrate(driver, migrations).catch(async (error: unknown) => {
+    await driver.close();
+    throw error;
+  });
+
+  const listeners = new Set<(tables: ReadonlySet<TableName>) => void>();
+  let queue: Promise<unknown> = Promise.resolve();
+
+  function inTurn<Result>(work: () => Promise<Result>, failure: string): Promise<Result> {
+    const result = queue.then(work).catch((error: unknown) => {
+      throw storageProblem(error, failure);
+    });
+    queue = result.catch(() => undefined);
+    return result;
+  }
+
+  /** `direct` skips the queue, so it is only handed to work that already has its turn. */
+  async function writing<Result>(
+    work: (direct: Access) => Promise<Result>,
+    inTransaction: boolean,
+  ): Promise<Result> {
+    const written = new Set<TableName>();
+    const direct: Access = {
+      read: (sql, params) => driver.query(sql, params),
+      async write(table, statements) {
+        for (const statement of statements) {
+          await driver.query(...statement);
+          written.add(table);
+        }
+      },
+    };
+    const result = await inTurn(
+      () => (inTransaction ? atomically(driver, () => work(direct)) : work(direct)),
+      WRITE_FAILED,
+    );
+    if (written.size > 0) listeners.forEach((listener) => listener(written));
+    return result;
+  }
+
+  return {
+    ...tablesOver({
+      read: (...statement: Statement) => inTurn(() => driver.query(...statement), READ_FAILED),
+      // A lone statement is atomic already.
+      write: (table, statements) =>
+        writing((direct) => direct.write(table, statements), statements.length > 1),
+    }),
+    transaction: (work) => writing((direct) => work(tablesOver(direct)), true),
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    close: () => inTurn(() => driver.close(), WRITE_FAILED),
+  };
+}

@@ -1,0 +1,104 @@
+import type * as z from 'zod';
+
+import type { Filter, Repository, Single, TableName } from '@/models/store';
+
+import type { SqlRow, SqlValue } from './driver';
+import { type RowCodec, rowCodec, toSql } from './row-codec';
+
+export type Statement = [sql: string, params: SqlValue[]];
+
+/** How a repository reaches the database: through the queue, or inside a transaction. */
+export interface Access {
+  read(...statement: Statement): Promise<SqlRow[]>;
+  /** All or nothing. */
+  write(table: TableName, statements: Statement[]): Promise<void>;
+}
+
+/** Single inserts cost a round trip each. */
+const ROWS_PER_INSERT = 200;
+
+const codecs = new Map<TableName, RowCodec<unknown>>();
+
+export function codecOf<Row>(table: TableName, schema: () => z.ZodObject): RowCodec<Row> {
+  if (!codecs.has(table)) codecs.set(table, rowCodec(table, schema()));
+  return codecs.get(table) as RowCodec<Row>;
+}
+
+function inserts<Row>(
+  table: TableName,
+  { columns, toValues }: RowCodec<Row>,
+  rows: Row[],
+): Statement[] {
+  const slots = `(${columns.map(() => '?').join()})`;
+  return Array.from({ length: Math.ceil(rows.length / ROWS_PER_INSERT) }, (_, index) => {
+    const batch = rows.slice(index * ROWS_PER_INSERT, (index + 1) * ROWS_PER_INSERT);
+    return [
+      `INSERT OR REPLACE INTO ${table} (${columns.join()}) VALUES ${batch.map(() => slots).join()}`,
+      batch.flatMap(toValues),
+    ];
+  });
+}
+
+interface Definition {
+  schema: () => z.ZodObject;
+  key: readonly string[];
+  order: readonly string[];
+}
+
+/** Table and column names come from the code alone. Every value is a bound parameter. */
+export function repository<Row extends object>(
+  table: TableName,
+  { schema, key, order }: Definition,
+  access: Access,
+): Repository<Row, Partial<Row>> {
+  const codec = (): RowCodec<Row> => codecOf(table, schema);
+  const byKey = (record: Partial<Row>): Filter<Row> => ({
+    where: Object.fromEntries(
+      key.map((column) => [column, record[column as keyof Row]]),
+    ) as Partial<Row>,
+  });
+  const matching = (verb: string, { from, to, where = {} }: Filter<Row> = {}): Statement => {
+    const tests: [string, unknown][] = Object.entries(where).map(([column, value]) => [
+      `${column} = ?`,
+      value,
+    ]);
+    if (from) tests.push([`${order[0]} >= ?`, from]);
+    if (to) tests.push([`${order[0]} <= ?`, to]);
+    const clause = tests.length > 0 ? ` WHERE ${tests.map(([test]) => test).join(' AND ')}` : '';
+    return [`${verb} FROM ${table}${clause}`, tests.map(([, value]) => toSql(value))];
+  };
+
+  const self: Repository<Row, Partial<Row>> = {
+    async list({ newestFirst, limit = -1, ...filter } = {}) {
+      const [sql, params] = matching('SELECT *', filter);
+      const sorting = order.map((column) => (newestFirst ? `${column} DESC` : column)).join();
+      const rows = await access.read(`${sql} ORDER BY ${sorting} LIMIT ?`, [...params, limit]);
+      return rows.length > 0 ? rows.map(codec().fromRow) : [];
+    },
+    last: async (filter) =>
+      (await self.list({ ...filter, newestFirst: true, limit: 1 }))[0] ?? null,
+    count: async (filter) =>
+      Number((await access.read(...matching('SELECT count(*) AS count', filter)))[0]?.count),
+    get: (record) => self.last(byKey(record)),
+    put: async (rows) =>
+      access.write(table, inserts(table, codec(), Array.isArray(rows) ? rows : [rows])),
+    remove: (record) => self.removeAll(byKey(record)),
+    removeAll: (filter) => access.write(table, [matching('DELETE', filter)]),
+  };
+  return self;
+}
+
+export function single<Row extends object>(
+  table: TableName,
+  schema: () => z.ZodObject,
+  access: Access,
+): Single<Row> {
+  const rows = repository<Row>(table, { schema, key: [], order: ['slot'] }, access);
+  return {
+    get: () => rows.last(),
+    put: async (row) => {
+      const replace: Statement[] = row ? inserts(table, codecOf<Row>(table, schema), [row]) : [];
+      await access.write(table, [[`DELETE FROM ${table}`, []], ...replace]);
+    },
+  };
+}

@@ -1,0 +1,48 @@
+import { idsOf } from '@/models/labels';
+import { COLLECTIONS, restoreCopySchema, SINGLES } from '@/models/records';
+import type { Tables } from '@/models/store';
+import { METRICS } from '@/models/walking/metrics';
+import type { GaitSample } from '@/models/walking/records';
+
+import { type Access, codecOf, repository, single } from './repository';
+
+const LATEST_SAMPLES = METRICS.map(
+  () =>
+    'SELECT * FROM (SELECT * FROM gaitSamples WHERE metric = ? AND day <= ? ORDER BY day DESC LIMIT 1)',
+).join(' UNION ALL ');
+
+export function tablesOver(access: Access): Tables {
+  const tables = Object.fromEntries([
+    ...idsOf(COLLECTIONS).map((name) => [name, repository(name, COLLECTIONS[name], access)]),
+    ...idsOf(SINGLES).map((name) => [name, single(name, SINGLES[name], access)]),
+    ['restoreCopy', single('restoreCopy', restoreCopySchema, access)],
+  ]) as Tables;
+
+  tables.journalEntries.chipCounts = async (kind) => {
+    const rows = await access.read(
+      `SELECT chip.value AS label, count(*) AS count FROM journalEntries, json_each(${kind}) AS chip GROUP BY label ORDER BY count DESC, label`,
+      [],
+    );
+    return rows.map(({ label, count }) => ({ label: String(label), count: Number(count) }));
+  };
+
+  tables.journalEntries.countChangedSince = async (instant) => {
+    const [row] = await access.read(
+      'SELECT count(*) AS count, min(updatedAt) AS first FROM journalEntries WHERE updatedAt > ?',
+      [instant],
+    );
+    return {
+      count: Number(row?.count),
+      firstDate: typeof row?.first === 'string' ? row.first.slice(0, 10) : null,
+    };
+  };
+
+  tables.gaitSamples.latest = async (upTo) => {
+    const rows = await access.read(
+      LATEST_SAMPLES,
+      METRICS.flatMap((metric) => [metric, upTo]),
+    );
+    return rows.map(codecOf<GaitSample>('gaitSamples', COLLECTIONS.gaitSamples.schema).fromRow);
+  };
+  return tables;
+}
