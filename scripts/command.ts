@@ -1,0 +1,34 @@
+import { readFileSync, statSync } from 'node:fs';
+
+import { checkFileSize, Problem } from '@/models/problem';
+
+export function reportFailure(error: unknown, subject?: string): void {
+  const message = error instanceof Error ? error.message : String(error);
+  console.error(subject ? `${subject}: ${message}` : message);
+  process.exitCode = 1;
+}
+
+/** Runs a command, turning any failure into one line on standard error and exit status 1. */
+export function runCommand(main: () => Promise<void>): void {
+  main().catch(reportFailure);
+}
+
+/** npm starts scripts in the project's root; paths mean where the user typed them. */
+export function enterCallersFolder(): void {
+  process.chdir(process.env.INIT_CWD ?? '.');
+}
+
+export function readLimited(path: string, limitMb: number): string {
+  checkFileSize(statSync(path).size, limitMb);
+  return new TextDecoder().decode(readFileSync(path));
+}
+
+const MAX_DAYS = 7300;
+
+export function parseDays(text: string): number {
+  const days = Number(text);
+  if (!Number.isInteger(days) || days < 1 || days > MAX_DAYS) {
+    throw new Problem(`--days must be a whole number from 1 to ${MAX_DAYS}, not “${text}”.`);
+  }
+  return days;
+}

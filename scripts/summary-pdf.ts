@@ -1,0 +1,45 @@
+import type { Browser } from '@playwright/test';
+
+import { type Day, lastDays } from '@/models/day';
+import type { ExportFile } from '@/models/export-file';
+import type { Records } from '@/models/records';
+import { reportHtml } from '@/models/report/html';
+import type { Paper } from '@/models/report/paper';
+import { replaceRecords, type Store } from '@/models/store';
+import type { SummarySection } from '@/models/summary/options';
+import { visitSummary } from '@/models/summary/visit-summary';
+import { openStore } from '@/modules/storage/open-store';
+import { loadSummary } from '@/modules/summary/load-summary';
+
+import { openSqlJs, sqlJsDriver } from './sqljs-driver';
+
+export async function storeHolding(records: Records): Promise<Store> {
+  const store = await openStore(sqlJsDriver(await openSqlJs()));
+  await store.transaction((tables) => replaceRecords(tables, records));
+  return store;
+}
+
+export async function summaryHtml(
+  { records, sample }: Omit<ExportFile, 'exportedAt'>,
+  {
+    today,
+    days,
+    sections,
+    paper,
+  }: { today: Day; days: number; sections: SummarySection[]; paper: Paper },
+): Promise<string> {
+  const data = await loadSummary(await storeHolding(records), {
+    period: lastDays(days, today),
+    today,
+    isSample: sample,
+  });
+  return reportHtml(visitSummary(data, sections), paper);
+}
+
+export async function printPdf(browser: Browser, html: string): Promise<Buffer> {
+  const page = await browser.newPage({ javaScriptEnabled: false });
+  await page.setContent(html);
+  const pdf = await page.pdf({ preferCSSPageSize: true });
+  await page.close();
+  return pdf;
+}
