@@ -5,4 +5,4 @@ export const SPECIALTIES = {
   physicalTherapist: 'Physical therapist',
 };
 
-export const RADII_KM = { 5: '5 km', 10: '10 km', 25: '25 km', 50: '50 km' };
+export const RADII_KM = [5, 10, 25, 50];

@@ -53,10 +53,16 @@ export const FONTS = { regular: 'Atkinson-Regular', bold: 'Atkinson-Bold' };
 export const TYPE = {
   title: { size: 30, bold: true, maxScale: 1.4 },
   heading: { size: 20, bold: true, maxScale: 2 },
+  // A pushed screen's title stays in view, so it must leave room for the content.
+  bar: { size: 19, bold: true, maxScale: 1.25 },
   body: { size: 17, bold: false, maxScale: 3 },
   strong: { size: 17, bold: true, maxScale: 3 },
   small: { size: 15, bold: false, maxScale: 3 },
   smallStrong: { size: 15, bold: true, maxScale: 3 },
+  banner: { size: 15, bold: true, maxScale: 1.25 },
+  // These two sit in 44-point circles and calendar cells.
+  figure: { size: 19, bold: true, maxScale: 1.35 },
+  dayOfMonth: { size: 13, bold: false, maxScale: 1.35 },
   // Five labels share one row, as in the phones' own tab bars.
   tab: { size: 12, bold: true, maxScale: 1.1 },
 };

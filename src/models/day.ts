@@ -8,7 +8,7 @@ export interface Period {
 }
 
 const DAY_MS = 86_400_000;
-const MONTHS =
+export const MONTHS =
   'January February March April May June July August September October November December'.split(
     ' ',
   );

@@ -36,10 +36,6 @@ export function lastEvent(
   return events.filter((event) => event.type === type && event.date <= upTo).at(-1);
 }
 
-export function nextVisit(events: CareEvent[], today: Day): CareEvent | undefined {
-  return events.find((event) => event.type === 'visit' && event.date >= today);
-}
-
 export function countdown(date: Day, today: Day): string {
   const days = daysBetween(today, date);
   return ['today', 'tomorrow'][days] ?? `in ${days} days`;

@@ -42,6 +42,9 @@ export function oneOf<Id extends string>(
   return z.enum(Object.keys(labels), whenMissing) as unknown as z.ZodEnum<{ [Key in Id]: Key }>;
 }
 
+/** Words typed in a chip field but not yet added. */
+export const typedChipField = z.string().trim().max(TEXT_LIMITS.chip, tooLong(TEXT_LIMITS.chip));
+
 export const chipsField = z
   .array(requiredText(TEXT_LIMITS.chip))
   .max(MAX_CHIPS, `Choose at most ${MAX_CHIPS}.`);

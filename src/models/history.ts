@@ -15,7 +15,19 @@ import {
 import { TEXT_LIMITS } from '@/constants/limits';
 
 import { type Day, formatDay, formatMonth } from './day';
-import { chipsField, dayField, idField, oneOf, optionalText, requiredText } from './fields';
+import {
+  chipsField,
+  dayField,
+  idField,
+  oneOf,
+  optionalText,
+  requiredText,
+  typedChipField,
+} from './fields';
+import { withChip } from './journal/chips';
+import { joined, lowerFirst } from './words';
+
+export const HISTORY_STEPS = 8;
 
 const answer = oneOf(YES_NO).nullable();
 const detail = optionalText(TEXT_LIMITS.line);
@@ -47,7 +59,7 @@ export const historySchema = z.object({
   earlierSurgery: answer,
   earlierSurgeryDetail: detail,
   goals: optionalText(TEXT_LIMITS.note),
-  completedSteps: z.int().min(0).max(8),
+  completedSteps: z.int().min(0).max(HISTORY_STEPS),
 });
 
 export type History = z.infer<typeof historySchema>;
@@ -75,11 +87,27 @@ export const EMPTY_HISTORY: History = {
   completedSteps: 0,
 };
 
-export function historyFormSchema(today: Day): typeof historySchema {
-  return historySchema.refine(({ onsetDate }) => !onsetDate || onsetDate <= today, {
-    path: ['onsetDate'],
-    message: 'This cannot be in the future.',
-  });
+export const NOTHING_TYPED = { typedTrigger: '', typedRelief: '', typedTreatment: '' };
+export type HistoryForm = History & typeof NOTHING_TYPED;
+
+/** Words typed but not yet added as a chip are saved as one. */
+export function historyFormSchema(today: Day): z.ZodType<History, HistoryForm> {
+  return historySchema
+    .extend({
+      typedTrigger: typedChipField,
+      typedRelief: typedChipField,
+      typedTreatment: typedChipField,
+    })
+    .refine(({ onsetDate }) => !onsetDate || onsetDate <= today, {
+      path: ['onsetDate'],
+      message: 'This cannot be in the future.',
+    })
+    .transform(({ typedTrigger, typedRelief, typedTreatment, ...history }) => ({
+      ...history,
+      worseWith: withChip(history.worseWith, typedTrigger),
+      betterWith: withChip(history.betterWith, typedRelief),
+      priorTreatments: withChip(history.priorTreatments, typedTreatment),
+    }));
 }
 
 export function formatOnset(onset: string): string {
@@ -109,9 +137,15 @@ export const imagingSchema = z.object({
 
 export type Imaging = z.infer<typeof imagingSchema>;
 
-export interface MedicationLookup {
-  suggest(name: string): Promise<{ name: string; labelSetId: string }[]>;
+export function describeMedication({ dose, frequency, since, active }: Medication): string {
+  return joined([
+    dose,
+    frequency,
+    since && `since ${formatDay(since)}`,
+    !active && 'no longer taken',
+  ]);
 }
 
-/** Names are free text, and go nowhere. */
-export const noMedicationLookup: MedicationLookup = { suggest: async () => [] };
+export function describeImaging({ type, region, date }: Imaging): string {
+  return `${IMAGING_TYPES[type]}, ${lowerFirst(IMAGING_REGIONS[region])}, ${formatDay(date)}`;
+}

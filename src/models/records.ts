@@ -57,9 +57,9 @@ export const COLLECTIONS = {
 
 /** Records of which there is at most one. */
 export const SINGLES = {
-  profile: () => profileSchema,
-  history: () => historySchema,
-  settings: () => settingsSchema,
+  profile: (): typeof profileSchema => profileSchema,
+  history: (): typeof historySchema => historySchema,
+  settings: (): typeof settingsSchema => settingsSchema,
 };
 
 /** What a restore replaced, as export text. The one table that is not exported. */

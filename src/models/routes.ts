@@ -10,7 +10,7 @@ type Editing = { id?: string };
 export type Routes = {
   Tabs: { screen: TabName } | undefined;
   Entry: { date: Day };
-  Event: Editing;
+  Event: Editing & { type?: 'visit' };
   Help: undefined;
   Reminder: undefined;
   Measure: { metric: Metric };

@@ -74,6 +74,10 @@ export interface Preferences {
   clear(): Promise<void>;
 }
 
+export interface MedicationLookup {
+  labelSetIdOf(name: string): Promise<string | null>;
+}
+
 export interface Locale {
   units: Units;
   paper: Paper;
@@ -92,6 +96,7 @@ export interface Devices {
   lock: DeviceLock;
   places: Places;
   preferences: Preferences;
+  medicationLookup: MedicationLookup;
 }
 
 export interface Services extends Devices {

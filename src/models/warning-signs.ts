@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { type NERVE_SYMPTOMS } from '@/constants/journal';
+import { NERVE_SYMPTOMS } from '@/constants/journal';
 import { URGENCIES, WARNING_SIGNS } from '@/constants/warning-signs';
 
 import type { Day } from './day';
@@ -8,6 +8,7 @@ import { type CareEvent, conditionsOn } from './events';
 import { dayField, oneOf } from './fields';
 import { idsOf } from './labels';
 import { hasNeckProblem, type Profile } from './profile';
+import type { Tables } from './store';
 
 /** A dated answer. No signs means "None of these"; no report means "not answered". */
 export const warningReportSchema = z.object({
@@ -52,6 +53,19 @@ export function signsOf(
   return [
     ...new Set(idsOf(signs).flatMap((symptom) => (answers[symptom] ? [signs[symptom]] : []))),
   ];
+}
+
+export function mayBeSign<Id extends string>(symptom: Id): symptom is Id & Symptom {
+  return symptom === 'bladder' || symptom in NERVE_SYMPTOMS;
+}
+
+/** For signs that follow from other answers. With none there is no report: that is not "None of these". */
+export function fileReport({ warningReports }: Tables, report: WarningReport): Promise<void> {
+  return report.signs.length > 0 ? warningReports.put(report) : warningReports.remove(report);
+}
+
+export function describeSigns(signs: readonly WarningSign[]): string {
+  return [...new Set(signs)].map((sign) => WARNING_SIGNS[sign].text).join('; ');
 }
 
 export interface Advice {

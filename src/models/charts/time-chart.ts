@@ -1,8 +1,9 @@
-import { nice, ticks } from 'd3-array';
+import { least, nice, ticks } from 'd3-array';
 
 import {
   type Day,
   dayNumber,
+  daysOf,
   formatDay,
   formatDayMonth,
   isWithin,
@@ -55,6 +56,7 @@ export interface TimeChart {
 
 const LONGEST_DAILY = 190;
 const RIGHT = 6;
+const SNAP = 4;
 
 interface Axis {
   left: number;
@@ -278,12 +280,10 @@ export function layOutTimeChart(chart: TimeChart, frame: Frame, panelHeight: num
   return { width, height: Math.ceil(y + labelSize * 0.35), labelSize, marks };
 }
 
-/** The day under a tap, as a day number. */
-export function dayNumberAt({ period }: TimeChart, frame: Frame, x: number): number {
-  const { left, right } = axisOf(period, frame);
-  const length = lengthOf(period);
-  return (
-    dayNumber(period.from) +
-    Math.max(0, Math.min(length - 1, Math.floor(((x - left) / (right - left)) * length)))
-  );
+/** The day under a tap. Where days are narrower than a finger, a close day with a value wins. */
+export function dayAt({ period, panels }: TimeChart, frame: Frame, x: number): Day {
+  const axis = axisOf(period, frame);
+  const distance = (day: Day): number => Math.abs(axis.x(dayNumber(day)) - x);
+  const withValue = least(panels[0]?.points ?? [], ({ day }) => distance(day))?.day;
+  return withValue && distance(withValue) <= SNAP ? withValue : least(daysOf(period), distance)!;
 }

@@ -1,8 +1,6 @@
-import * as z from 'zod';
+import type * as z from 'zod';
 
-import { TEXT_LIMITS } from '@/constants/limits';
-
-import { tooLong } from '../fields';
+import { typedChipField as typedChip } from '../fields';
 import { onlyFor } from '../labels';
 import { withChip } from './chips';
 import {
@@ -13,8 +11,6 @@ import {
   type JournalEntry,
   NO_DETAILS,
 } from './entry';
-
-const typedChip = z.string().trim().max(TEXT_LIMITS.chip, tooLong(TEXT_LIMITS.chip));
 
 /** Words typed but not yet added as a chip are saved as one. */
 export const entryFormSchema = entrySchema

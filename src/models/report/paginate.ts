@@ -46,13 +46,11 @@ function fitFront(
         ? { ...fit.section, blocks: [...fit.section.blocks.slice(0, fit.kept), CONTINUES] }
         : fit.section,
     ),
-    overflow: fits
-      .filter(shortened)
-      .map(({ section, kept }) => ({
-        ...section,
-        title: continued(section),
-        blocks: section.blocks.slice(kept),
-      })),
+    overflow: fits.filter(shortened).map(({ section, kept }) => ({
+      ...section,
+      title: continued(section),
+      blocks: section.blocks.slice(kept),
+    })),
   };
 }
 

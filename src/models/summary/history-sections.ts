@@ -2,8 +2,6 @@ import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths'
 
 import {
   HISTORY_SYMPTOMS,
-  IMAGING_REGIONS,
-  IMAGING_TYPES,
   NICOTINE_USE,
   PAIN_PATTERNS,
   RADIATIONS,
@@ -14,7 +12,13 @@ import { EVENT_TYPES } from '@/constants/journal';
 import { CONDITIONS, SPINE_REGIONS } from '@/constants/profile';
 
 import { type Day, formatDay, localInstant } from '../day';
-import { EMPTY_HISTORY, formatOnset, type History } from '../history';
+import {
+  describeImaging,
+  describeMedication,
+  EMPTY_HISTORY,
+  formatOnset,
+  type History,
+} from '../history';
 import { line, type Section, section, typedLines } from '../report/report';
 import { counted, joined, lowerFirst, signed, upperFirst } from '../words';
 import { NOT_ANSWERED } from './journal-sections';
@@ -131,23 +135,15 @@ const orNotEntered = (filled: Section): Section =>
 export function medicinesSection({ medications }: SummaryData): Section {
   const lines = [...medications]
     .sort((a, b) => Number(b.active) - Number(a.active))
-    .map(({ name, dose, frequency, since: from, active }) =>
-      line(
-        joined([dose, frequency, from && `since ${formatDay(from)}`, !active && 'no longer taken']),
-        name,
-      ),
-    );
+    .map((medication) => line(describeMedication(medication), medication.name));
   return orNotEntered(section('Medicines', lines));
 }
 
 export function imagingSection({ imaging }: SummaryData): Section {
   const lines = [...imaging]
     .reverse()
-    .flatMap(({ type, region, date, findings }) =>
-      typedLines(
-        findings ?? 'Result not entered.',
-        `${IMAGING_TYPES[type]}, ${lowerFirst(IMAGING_REGIONS[region])}, ${formatDay(date)}:`,
-      ),
+    .flatMap((scan) =>
+      typedLines(scan.findings ?? 'Result not entered.', `${describeImaging(scan)}:`),
     );
   return orNotEntered(section('Imaging', lines));
 }

@@ -55,6 +55,12 @@ export function lastDataDay({ latest }: Pick<WalkingOverview, 'latest'>): Day | 
     .at(-1);
 }
 
+/** Charts end today, or with the last data once that is over a week old. */
+export function chartEnd(overview: WalkingOverview): Day {
+  const last = lastDataDay(overview);
+  return last && daysBetween(last, overview.asOf) > 7 ? last : overview.asOf;
+}
+
 /** Where walking stood on `asOf`. The screens and the PDF both start from this. */
 export async function readOverview(tables: Tables, asOf: Day): Promise<WalkingOverview> {
   const [latest, score, baselines, resets] = await Promise.all([

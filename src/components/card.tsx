@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/theme/use-theme';
+
+import { Text } from './text';
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: {
+    backgroundColor: colors.surface,
+    borderRadius: RADIUS.card,
+    padding: SPACE.lg,
+    gap: SPACE.md,
+  },
+  rows: { paddingVertical: SPACE.xs, gap: 0 },
+}));
+
+/** `rows` packs a list of Rows. */
+export function Card({
+  title,
+  rows,
+  children,
+}: {
+  title?: string;
+  rows?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const styles = useStyles();
+  return (
+    <View style={[styles.card, rows && styles.rows]}>
+      {title && <Text variant="heading">{title}</Text>}
+      {children}
+    </View>
+  );
+}

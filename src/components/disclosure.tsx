@@ -1,0 +1,46 @@
+import { type ReactNode, useState } from 'react';
+
+import { SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/theme/use-theme';
+
+import { Card } from './card';
+import { Icon } from './icon';
+import { Fill } from './layout';
+import { Hint, Text } from './text';
+import { Touchable } from './touchable';
+
+const useStyles = themedStyles(() => ({
+  head: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, marginVertical: -SPACE.sm },
+}));
+
+/** A card that opens. */
+export function Disclosure({
+  title,
+  detail,
+  startOpen = false,
+  children,
+}: {
+  title: string;
+  detail?: string;
+  startOpen?: boolean;
+  children: ReactNode;
+}): ReactNode {
+  const [open, setOpen] = useState(startOpen);
+  return (
+    <Card>
+      <Touchable
+        label={detail ? `${title}. ${detail}` : title}
+        expanded={open}
+        onPress={() => setOpen(!open)}
+        style={useStyles().head}
+      >
+        <Fill>
+          <Text variant="strong">{title}</Text>
+          {!!detail && <Hint>{detail}</Hint>}
+        </Fill>
+        <Icon name={open ? 'up' : 'down'} color="accent" />
+      </Touchable>
+      {open && children}
+    </Card>
+  );
+}

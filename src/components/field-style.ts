@@ -1,0 +1,17 @@
+import { FONTS, RADIUS, SPACE, TYPE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/theme/use-theme';
+
+export const useFieldStyles = themedStyles(({ colors, appliedScale }) => ({
+  field: {
+    minHeight: 48,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 10,
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderRadius: RADIUS.field,
+    borderColor: colors.outline,
+    backgroundColor: colors.surface,
+  },
+  text: { color: colors.text, fontFamily: FONTS.regular, fontSize: TYPE.body.size * appliedScale },
+  tall: { minHeight: 110 * appliedScale, textAlignVertical: 'top' },
+}));

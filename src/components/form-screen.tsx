@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+
+import type { Action, Confirmation } from '@/models/progress';
+
+import { ActionButton } from './action-button';
+import { DeleteButton, DiscardDialog } from './dialog';
+import { Screen } from './screen';
+
+interface Props {
+  title: string;
+  /** The record's name in "Delete …". */
+  what: string;
+  form: { save: Action; remove: Action | null; leaving: Confirmation };
+  children: ReactNode;
+}
+
+export function FormScreen({
+  title,
+  what,
+  form: { save, remove, leaving },
+  children,
+}: Props): ReactNode {
+  return (
+    <Screen title={title} footer={<ActionButton label="Save" kind="primary" action={save} />}>
+      {children}
+      {remove && <DeleteButton what={what} action={remove} />}
+      <DiscardDialog of={leaving} />
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Text } from 'react-native';
+
+import { ICON_FONT, ICONS } from '@/constants/icons';
+import type { ColorName } from '@/constants/theme';
+import { useTheme } from '@/hooks/theme/use-theme';
+
+export type IconName = keyof typeof ICONS;
+
+/** Always beside a word or inside a labelled control, so screen readers skip it. */
+export function Icon({
+  name,
+  color = 'text',
+  size = 22,
+}: {
+  name: IconName;
+  color?: ColorName;
+  size?: number;
+}): ReactNode {
+  const { colors } = useTheme();
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={{
+        fontFamily: ICON_FONT,
+        fontSize: size,
+        lineHeight: size,
+        width: size,
+        color: colors[color],
+      }}
+    >
+      {String.fromCodePoint(ICONS[name])}
+    </Text>
+  );
+}

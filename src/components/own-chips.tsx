@@ -1,0 +1,75 @@
+import { type ReactNode, useState } from 'react';
+
+import { TEXT_LIMITS } from '@/constants/limits';
+import { chipKey, hasChip, toggleChip, withChip } from '@/models/journal/chips';
+
+import { Button } from './button';
+import { Chip, ChipGroup } from './chip';
+import { Labelled, type LabelProps } from './labelled';
+import { TextField } from './text-field';
+
+interface Props extends LabelProps {
+  /** "trigger", as in "Add your own trigger". */
+  noun: string;
+  offered: readonly string[];
+  value: string[];
+  onChange(chips: string[]): void;
+  typed: string;
+  onType(text: string): void;
+}
+
+const FIRST_SHOWN = 10;
+
+/** Chips to pick from, and a field that turns the user's own words into one. */
+export function OwnChips({
+  noun,
+  offered,
+  value,
+  onChange,
+  typed,
+  onType,
+  ...label
+}: Props): ReactNode {
+  const [showAll, setShowAll] = useState(false);
+  const first = showAll ? offered : offered.slice(0, FIRST_SHOWN);
+  const shown = [...first, ...value.filter((chip) => !hasChip(first, chip))];
+
+  function add(): void {
+    if (typed.trim().length > TEXT_LIMITS.chip) return;
+    onChange(withChip(value, offered.find((chip) => chipKey(chip) === chipKey(typed)) ?? typed));
+    onType('');
+  }
+
+  return (
+    <Labelled {...label}>
+      <ChipGroup label={label.label}>
+        {shown.map((chip) => (
+          <Chip
+            key={chip}
+            text={chip}
+            role="checkbox"
+            on={hasChip(value, chip)}
+            onPress={() => onChange(toggleChip(value, chip))}
+          />
+        ))}
+        {first.length < offered.length && (
+          <Button
+            label="Show all"
+            about={label.label}
+            kind="plain"
+            onPress={() => setShowAll(true)}
+          />
+        )}
+      </ChipGroup>
+      <TextField
+        label={`Add your own ${noun}`}
+        quiet
+        value={typed}
+        onChange={onType}
+        onSubmit={add}
+        limit={TEXT_LIMITS.chip}
+      />
+      {typed.trim() !== '' && <Button label="Add" about={noun} icon="add" onPress={add} />}
+    </Labelled>
+  );
+}

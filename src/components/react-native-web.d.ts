@@ -1,0 +1,4 @@
+declare module 'react-native-web' {
+  /** A DOM element that takes React Native styles. */
+  export function unstable_createElement(tag: string, props: object): import('react').ReactElement;
+}

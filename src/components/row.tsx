@@ -1,0 +1,59 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { type ColorName, SPACE } from '@/constants/theme';
+import { useTheme } from '@/hooks/theme/use-theme';
+import { joined } from '@/models/words';
+
+import { Icon, type IconName } from './icon';
+import { Fill } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface Props {
+  title: string;
+  detail?: string | null;
+  onPress(): void;
+  icon?: IconName;
+  color?: ColorName;
+  /** Heads a padded card. */
+  flush?: boolean;
+  /** Shown first in place of an icon, with what a screen reader says for it. */
+  badge?: { view: ReactNode; label: string };
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: 52,
+    paddingVertical: SPACE.sm,
+  },
+  flush: { marginVertical: -SPACE.md },
+});
+
+/** Opens something. */
+export function Row({ title, detail, onPress, icon, color, flush, badge }: Props): ReactNode {
+  const { isLargeText } = useTheme();
+  return (
+    <Touchable
+      label={joined([title, badge?.label, detail], '. ')}
+      onPress={onPress}
+      style={[styles.row, flush && styles.flush]}
+    >
+      {badge?.view ?? (icon && !isLargeText && <Icon name={icon} color={color ?? 'accent'} />)}
+      <Fill>
+        <Text variant="strong" color={color}>
+          {title}
+        </Text>
+        {!!detail && (
+          <Text variant="small" color="muted">
+            {detail}
+          </Text>
+        )}
+      </Fill>
+      {!(isLargeText && badge) && <Icon name="forward" color="muted" size={18} />}
+    </Touchable>
+  );
+}

@@ -1,0 +1,162 @@
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, use } from 'react';
+import { FlatList, type FlatListProps, RefreshControl, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/theme/use-theme';
+import type { Loading } from '@/models/progress';
+
+import { IconButton } from './button';
+import { Fill, Wrap } from './layout';
+import { Loaded } from './loaded';
+import { Hint, Text } from './text';
+
+interface FrameProps {
+  title: string;
+  /** A tab, or a first screen: a large title that scrolls, and no way back. */
+  top?: boolean;
+  subtitle?: string;
+  /** Otherwise Back pops the screen. */
+  onBack?(): void;
+  /** Beside the title. */
+  action?: ReactNode;
+  /** Stays in reach, above the keyboard. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.ground },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: 52,
+    paddingLeft: SPACE.xs,
+    paddingRight: SPACE.md,
+  },
+  content: { padding: SPACE.lg, gap: SPACE.md },
+  underBar: { paddingTop: SPACE.xs },
+  name: { maxWidth: '100%' },
+  header: { gap: SPACE.md },
+  footer: {
+    padding: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    gap: SPACE.sm,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+}));
+
+function Frame({ title, top, onBack, action, footer, children }: FrameProps): ReactNode {
+  const styles = useStyles();
+  const navigation = use(NavigationContext);
+  const { bottom } = useSafeAreaInsets();
+  const aboveTabBar = top && navigation;
+  return (
+    <View style={[styles.screen, !aboveTabBar && { paddingBottom: bottom }]}>
+      {!top && (
+        <View style={styles.bar}>
+          <IconButton label="Back" icon="back" onPress={onBack ?? (() => navigation?.goBack())} />
+          <Fill>
+            <Text variant="bar">{title}</Text>
+          </Fill>
+          {action}
+        </View>
+      )}
+      {children}
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </View>
+  );
+}
+
+function LargeTitle({ top, title, subtitle, action }: FrameProps): ReactNode {
+  const styles = useStyles();
+  return (
+    top && (
+      <Wrap spread>
+        <View style={styles.name}>
+          <Text variant="title">{title}</Text>
+          {!!subtitle && <Hint>{subtitle}</Hint>}
+        </View>
+        {action}
+      </Wrap>
+    )
+  );
+}
+
+/** Lets a keyboard scroll a screen that has nothing to focus. */
+const SCROLLING = { keyboardShouldPersistTaps: 'handled', tabIndex: 0 } as const;
+
+export function Screen({
+  refresh,
+  children,
+  ...frame
+}: FrameProps & { refresh?: { busy: boolean; run(): void } }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Frame {...frame}>
+      <ScrollView
+        {...SCROLLING}
+        contentContainerStyle={[styles.content, !frame.top && styles.underBar]}
+        refreshControl={
+          refresh && <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />
+        }
+      >
+        <LargeTitle {...frame} />
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+type ListProps<Item> = Pick<
+  FlatListProps<Item>,
+  'data' | 'renderItem' | 'keyExtractor' | 'initialNumToRender' | 'onEndReached'
+>;
+
+/** A screen whose children head a virtualised list. */
+export function ListScreen<Item>({
+  list,
+  children,
+  ...frame
+}: FrameProps & { list: ListProps<Item> }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Frame {...frame}>
+      <FlatList
+        {...SCROLLING}
+        {...list}
+        windowSize={5}
+        maxToRenderPerBatch={list.initialNumToRender}
+        contentContainerStyle={[styles.content, !frame.top && styles.underBar]}
+        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          <>
+            <LargeTitle {...frame} />
+            {children}
+          </>
+        }
+      />
+    </Frame>
+  );
+}
+
+/** For a child that is a whole screen and needs its data first. */
+export function OnceLoaded<Data>({
+  title,
+  from,
+  children,
+}: {
+  title: string;
+  from: Loading<Data>;
+  children(data: Data): ReactNode;
+}): ReactNode {
+  return from.data !== undefined ? (
+    children(from.data)
+  ) : (
+    <Screen title={title}>
+      <Loaded from={from}>{() => null}</Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { tooLong } from '@/models/fields';
+
+import { useFieldStyles } from './field-style';
+import { Labelled, type LabelProps } from './labelled';
+import { Failure } from './notice';
+import { Hint } from './text';
+
+export interface TextFieldProps
+  extends LabelProps, Pick<TextInputProps, 'inputMode' | 'multiline' | 'autoCapitalize'> {
+  /** Going past it shows a message at once. Nothing is ever cut. */
+  limit?: number;
+  /** A small label, for a field inside another question. */
+  quiet?: boolean;
+  onSubmit?(): void;
+}
+
+interface Props extends TextFieldProps {
+  value: string;
+  onChange(text: string): void;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  limit,
+  quiet,
+  value,
+  onChange,
+  onSubmit,
+  ...input
+}: Props): ReactNode {
+  const styles = useFieldStyles();
+  const overLimit = limit !== undefined && value.trim().length > limit;
+  const field = (
+    <>
+      <TextInput
+        {...input}
+        aria-label={label}
+        aria-invalid={overLimit || !!error}
+        value={value}
+        onChangeText={onChange}
+        onSubmitEditing={onSubmit}
+        autoComplete="off"
+        style={[styles.field, styles.text, input.multiline && styles.tall]}
+      />
+      <Failure error={overLimit ? tooLong(limit) : null} />
+    </>
+  );
+  if (quiet)
+    return (
+      <>
+        <Hint>{label}</Hint>
+        {field}
+      </>
+    );
+  return (
+    <Labelled label={label} hint={hint} error={overLimit ? undefined : error}>
+      {field}
+    </Labelled>
+  );
+}

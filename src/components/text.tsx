@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { Text as NativeText, type TextStyle } from 'react-native';
+
+import { type ColorName, FONTS, TYPE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/theme/use-theme';
+import { idsOf } from '@/models/labels';
+
+type Variant = keyof typeof TYPE;
+
+interface Props {
+  children: ReactNode;
+  variant?: Variant;
+  color?: ColorName;
+  style?: TextStyle | TextStyle[];
+  /** Only for text that can be read in full one tap away. */
+  lines?: number;
+}
+
+const HEADING_LEVELS: Partial<Record<Variant, number>> = { title: 1, bar: 1, heading: 2 };
+
+const useVariants = themedStyles(({ appliedScale }) => {
+  const styles = idsOf(TYPE).map((variant) => {
+    const { size, bold, maxScale } = TYPE[variant];
+    const fontSize = size * Math.min(appliedScale, maxScale);
+    return [
+      variant,
+      {
+        fontFamily: bold ? FONTS.bold : FONTS.regular,
+        fontSize,
+        lineHeight: Math.round(fontSize * 1.3),
+        flexShrink: 1,
+      },
+    ];
+  });
+  return Object.fromEntries(styles) as Record<Variant, TextStyle>;
+});
+
+const useColors = themedStyles(
+  ({ colors }) =>
+    Object.fromEntries(idsOf(colors).map((name) => [name, { color: colors[name] }])) as Record<
+      ColorName,
+      TextStyle
+    >,
+);
+
+export function Text({
+  children,
+  variant = 'body',
+  color = 'text',
+  style,
+  lines,
+}: Props): ReactNode {
+  const level = HEADING_LEVELS[variant];
+  return (
+    <NativeText
+      style={[useVariants()[variant], useColors()[color], style]}
+      maxFontSizeMultiplier={TYPE[variant].maxScale}
+      numberOfLines={lines}
+      {...(level && { role: 'heading', 'aria-level': level })}
+    >
+      {children}
+    </NativeText>
+  );
+}
+
+export function Hint({ children }: { children: ReactNode }): ReactNode {
+  return (
+    <Text variant="small" color="muted">
+      {children}
+    </Text>
+  );
+}

@@ -1,0 +1,19 @@
+import { createContext, use } from 'react';
+
+import type { Day } from '@/models/day';
+import type { Profile } from '@/models/profile';
+import type { Services, Session } from '@/models/services';
+
+export const ServicesContext = createContext<Services | null>(null);
+export const SessionContext = createContext<Session | null>(null);
+export const TodayContext = createContext<Day | null>(null);
+export const ProfileContext = createContext<Profile | null>(null);
+
+export const useServices = (): Services => use(ServicesContext)!;
+export const useSession = (): Session => use(SessionContext)!;
+
+/** Changes at midnight, and on return from the background. */
+export const useToday = (): Day => use(TodayContext)!;
+
+/** Only after onboarding. */
+export const useProfile = (): Profile => use(ProfileContext)!;

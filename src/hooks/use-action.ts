@@ -1,0 +1,30 @@
+import { useRef, useState } from 'react';
+
+import { problemText } from '@/models/problem';
+import type { Action } from '@/models/progress';
+
+/** A double tap runs once. With `everyTap`, each tap is a new answer and none is dropped. */
+export function useAction<Args extends unknown[]>(
+  work: (...args: Args) => Promise<unknown>,
+  { everyTap = false } = {},
+): Action<Args> {
+  const running = useRef(false);
+  const [busy, setBusy] = useState(false);
+  const [error, setError] = useState<string | null>(null);
+
+  async function run(...args: Args): Promise<void> {
+    if (running.current) return;
+    running.current = !everyTap;
+    if (!everyTap) setBusy(true);
+    if (error !== null) setError(null);
+    try {
+      await work(...args);
+    } catch (cause) {
+      setError(problemText(cause));
+    } finally {
+      running.current = false;
+      if (!everyTap) setBusy(false);
+    }
+  }
+  return { run, busy, error };
+}

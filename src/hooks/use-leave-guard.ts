@@ -1,0 +1,36 @@
+import { type NavigationAction, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+import type { Confirmation } from '@/models/progress';
+
+import { useNavigator } from './use-navigator';
+
+interface LeaveGuard extends Confirmation {
+  /** Leaves with no question: for after a save. */
+  leave(how?: () => void): void;
+}
+
+/** Asks before a screen with unsaved answers is left. */
+export function useLeaveGuard(hasUnsaved: boolean): LeaveGuard {
+  const navigator = useNavigator();
+  const [wanted, setWanted] = useState<NavigationAction | null>(null);
+  const free = useRef(false);
+  usePreventRemove(hasUnsaved, ({ data }) =>
+    free.current ? navigator.dispatch(data.action) : setWanted(data.action),
+  );
+
+  function leave(how = navigator.goBack): void {
+    if (free.current) return;
+    free.current = true;
+    how();
+  }
+  return {
+    asking: wanted !== null,
+    cancel: () => setWanted(null),
+    confirm: () => {
+      setWanted(null);
+      leave(() => navigator.dispatch(wanted!));
+    },
+    leave,
+  };
+}
