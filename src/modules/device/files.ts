@@ -1,0 +1,23 @@
+import { File } from 'expo-file-system';
+import { Platform } from 'react-native';
+
+import { checkFileSize } from '@/models/problem';
+import type { Files } from '@/models/services';
+
+import { emptyOutbox, shareFile } from './outbox';
+
+export const files: Files = {
+  async pickText(limitMb) {
+    const { result: file } = await File.pickFileAsync();
+    if (!file) return null;
+    try {
+      checkFileSize(file.size, limitMb);
+      return await file.text();
+    } finally {
+      // iOS hands over a temporary copy; Android hands over the user's own file.
+      if (Platform.OS === 'ios') file.delete();
+    }
+  },
+  shareJson: (fileName, text) => shareFile(fileName, 'json', async (file) => file.write(text)),
+  clearCache: emptyOutbox,
+};

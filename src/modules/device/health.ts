@@ -1,0 +1,11 @@
+import type { HealthSource } from '@/models/services';
+
+/** A browser has no health store. The phones have their own files beside this one. */
+export const health: HealthSource = {
+  kind: 'none',
+  metrics: [],
+  access: async () => 'unavailable',
+  requestAccess: async () => undefined,
+  readDaily: async () => [],
+  openSettings: async () => undefined,
+};

@@ -1,0 +1,1 @@
+export { noLock as lock } from '@/models/absent-devices';

@@ -1,0 +1,1 @@
+export { silentNotifier as notifier } from '@/models/absent-devices';
