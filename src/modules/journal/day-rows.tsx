@@ -1,0 +1,61 @@
+import { memo, type ReactNode } from 'react';
+
+import { Card } from '@/components/card';
+import { Row } from '@/components/row';
+import { EVENT_TYPES } from '@/constants/journal';
+import { useToday } from '@/hooks/contexts';
+import { useNavigator } from '@/hooks/use-navigator';
+import { formatNearDay } from '@/models/day';
+import { describeRegions } from '@/models/journal/statistics';
+import { describeSigns } from '@/models/warning-signs';
+import { joined } from '@/models/words';
+
+import { PainBadge } from './pain-badge';
+import type { JournalDay } from './use-journal-days';
+
+export const DayRows = memo(function DayRows({
+  day: { date, entry, events, signs },
+}: {
+  day: JournalDay;
+}): ReactNode {
+  const navigator = useNavigator();
+  const when = formatNearDay(date, useToday());
+  const open = (): void => navigator.navigate('Entry', { date });
+  return (
+    <Card rows>
+      {entry && (
+        <Row
+          title={when}
+          badge={{ view: <PainBadge pain={entry.pain} />, label: `Pain ${entry.pain}` }}
+          detail={joined(
+            [
+              describeRegions(entry),
+              entry.sleep !== null && `Sleep ${entry.sleep} of 5`,
+              entry.note && 'Note',
+            ],
+            ' · ',
+          )}
+          onPress={open}
+        />
+      )}
+      {signs.length > 0 && (
+        <Row
+          icon="warning"
+          color="danger"
+          title={joined(['Warning sign', !entry && when], ' · ')}
+          detail={describeSigns(signs)}
+          onPress={open}
+        />
+      )}
+      {events.map(({ id, type, note }) => (
+        <Row
+          key={id}
+          icon="calendar"
+          title={joined([EVENT_TYPES[type], !entry && when], ' · ')}
+          detail={note}
+          onPress={() => navigator.navigate('Event', { id })}
+        />
+      ))}
+    </Card>
+  );
+});

@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import { type Control, useController } from 'react-hook-form';
+
+import { Labelled } from '@/components/labelled';
+import { Scale } from '@/components/scale';
+import { SCALES } from '@/constants/journal';
+import type { EntryForm } from '@/models/journal/entry';
+
+import { PainSlider } from './pain-slider';
+
+export function PainField({ control }: { control: Control<EntryForm> }): ReactNode {
+  const {
+    field: { value, onChange },
+    fieldState,
+  } = useController({ control, name: 'pain' });
+  return (
+    <Labelled label="Pain" error={fieldState.error?.message}>
+      <Scale name="Pain" range={SCALES.pain} value={value} onChange={onChange}>
+        <PainSlider value={value} onChange={onChange} />
+      </Scale>
+    </Labelled>
+  );
+}

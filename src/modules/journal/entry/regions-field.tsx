@@ -1,0 +1,119 @@
+import { type ReactNode, useState } from 'react';
+import { useController } from 'react-hook-form';
+
+import { announce } from '@/components/announce';
+import { Button } from '@/components/button';
+import { ChooseMany } from '@/components/choices';
+import { Labelled } from '@/components/labelled';
+import { ReadFailure } from '@/components/loaded';
+import { Scale } from '@/components/scale';
+import { BODY_REGIONS, SCALES, USUAL_REGIONS } from '@/constants/journal';
+import { useProfile } from '@/hooks/contexts';
+import { useRecords } from '@/hooks/use-records';
+import { addDays, type Day } from '@/models/day';
+import type { BodyRegion, JournalEntry } from '@/models/journal/entry';
+import { idsOf, onlyFor } from '@/models/labels';
+
+import type { EntryControl } from './use-entry-form';
+
+const hasChips = ({ regions, triggers, reliefs }: JournalEntry): boolean =>
+  regions.length + triggers.length + reliefs.length > 0;
+
+/** How many entries back "Same as last time" looks, past one-tap logs. */
+const LOOK_BACK = 30;
+
+function OwnRatings({ form, regions }: { form: EntryControl; regions: BodyRegion[] }): ReactNode {
+  const {
+    field: { value, onChange },
+  } = useController({ control: form.control, name: 'regionPain' });
+  return regions.map((region) => {
+    const name = BODY_REGIONS[region];
+    const clear = (): void =>
+      onChange(
+        onlyFor(
+          value,
+          regions.filter((other) => other !== region),
+        ),
+      );
+    return (
+      <Labelled
+        key={region}
+        label={`${name} alone`}
+        action={
+          <Button
+            label="Clear"
+            about={name}
+            kind="plain"
+            disabled={!(region in value)}
+            onPress={clear}
+          />
+        }
+      >
+        <Scale
+          name={name}
+          range={SCALES.pain}
+          value={value[region] ?? null}
+          onChange={(pain) => onChange({ ...value, [region]: pain })}
+        />
+      </Labelled>
+    );
+  });
+}
+
+export function RegionsField({ form, date }: { form: EntryControl; date: Day }): ReactNode {
+  const { region } = useProfile();
+  const {
+    field: { value: regions, onChange },
+  } = useController({ control: form.control, name: 'regions' });
+  const [showAll, setShowAll] = useState(false);
+  const [rating, setRating] = useState(() => Object.keys(form.getValues('regionPain')).length > 0);
+  const last = useRecords(
+    ['lastChips', date],
+    async (tables) =>
+      (
+        await tables.journalEntries.list({
+          to: addDays(date, -1),
+          newestFirst: true,
+          limit: LOOK_BACK,
+        })
+      ).find(hasChips) ?? null,
+    { once: true },
+  );
+
+  function repeat(earlier: JournalEntry): void {
+    for (const name of ['regions', 'triggers', 'reliefs'] as const)
+      form.setValue(name, earlier[name]);
+    announce('Areas, triggers and reliefs filled in');
+  }
+  const earlier = last.data;
+  const shown = [
+    ...new Set([...USUAL_REGIONS[region], ...(showAll ? idsOf(BODY_REGIONS) : regions)]),
+  ];
+
+  return (
+    <>
+      <ReadFailure of={last} />
+      <ChooseMany
+        label="Where"
+        action={
+          <Button
+            label="Same as last time"
+            kind="plain"
+            disabled={!earlier}
+            onPress={() => earlier && repeat(earlier)}
+          />
+        }
+        options={BODY_REGIONS}
+        shown={shown}
+        value={regions}
+        onChange={onChange}
+      >
+        {!showAll && <Button label="Other areas" kind="plain" onPress={() => setShowAll(true)} />}
+        {regions.length > 1 && !rating && (
+          <Button label="Rate each area" kind="plain" onPress={() => setRating(true)} />
+        )}
+      </ChooseMany>
+      {regions.length > 1 && rating && <OwnRatings form={form} regions={regions} />}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/button';
+import { ListScreen } from '@/components/screen';
+import { Segments } from '@/components/segments';
+import { useNavigator } from '@/hooks/use-navigator';
+
+import { Calendar } from './calendar';
+import { DayRows } from './day-rows';
+import { ListHead } from './list-head';
+import { Patterns } from './patterns/patterns';
+import { FIRST_DAYS, useJournalDays } from './use-journal-days';
+
+const VIEWS = { list: 'List', calendar: 'Calendar', patterns: 'Patterns' };
+
+export function JournalScreen(): ReactNode {
+  const navigator = useNavigator();
+  const [view, setView] = useState<keyof typeof VIEWS>('list');
+  const { days, showMore } = useJournalDays();
+  const isList = view === 'list';
+  return (
+    <ListScreen
+      top
+      title="Journal"
+      action={
+        <Button
+          label="Add event"
+          icon="add"
+          kind="plain"
+          onPress={() => navigator.navigate('Event', {})}
+        />
+      }
+      list={{
+        data: isList ? days.data?.days : [],
+        keyExtractor: ({ date }) => date,
+        renderItem: ({ item }) => <DayRows day={item} />,
+        initialNumToRender: FIRST_DAYS,
+        onEndReached: isList ? showMore : undefined,
+      }}
+    >
+      <Segments label="Journal view" options={VIEWS} value={view} onChange={setView} />
+      {isList && <ListHead days={days} onPickDay={() => setView('calendar')} />}
+      {view === 'calendar' && <Calendar />}
+      {view === 'patterns' && <Patterns />}
+    </ListScreen>
+  );
+}

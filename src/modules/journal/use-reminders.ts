@@ -1,0 +1,35 @@
+import { useEffect } from 'react';
+
+import { useServices, useToday } from '@/hooks/contexts';
+import { useOnReturn } from '@/hooks/use-app-state';
+import { useRecords } from '@/hooks/use-records';
+import { reminderInstants } from '@/models/journal/reminders';
+import type { Day } from '@/models/day';
+import type { Services } from '@/models/services';
+import { readSettings, type Tables } from '@/models/store';
+
+interface Plan {
+  time: string | null;
+  logged: Day[];
+}
+
+async function readPlan(tables: Tables, today: Day): Promise<Plan> {
+  const time = (await readSettings(tables)).reminderTime;
+  const entries = time ? await tables.journalEntries.list({ from: today }) : [];
+  return { time, logged: entries.map(({ date }) => date) };
+}
+
+function schedule({ notifier, now }: Services, plan: Plan | undefined): void {
+  // A failure is retried on the next return to the app. The Reminder screen says when none can show.
+  if (plan)
+    notifier.setReminders(reminderInstants(plan.time, now(), plan.logged)).catch(() => undefined);
+}
+
+/** Keeps the scheduled reminders in step with the chosen time, the days logged and the time zone. */
+export function useReminders(): void {
+  const services = useServices();
+  const today = useToday();
+  const { data: plan } = useRecords(['reminders', today], (tables) => readPlan(tables, today));
+  useEffect(() => schedule(services, plan), [services, plan]);
+  useOnReturn(() => schedule(services, plan));
+}

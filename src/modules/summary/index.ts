@@ -1,0 +1,2 @@
+export { QuestionsScreen } from './questions-screen';
+export { SummaryScreen } from './summary-screen';

@@ -1,0 +1,64 @@
+import { useMemo } from 'react';
+
+import { useServices, useToday } from '@/hooks/contexts';
+import { useRecords } from '@/hooks/use-records';
+import type { Day, Period } from '@/models/day';
+import { pastDayField } from '@/models/fields';
+import { Problem } from '@/models/problem';
+import type { Loading } from '@/models/progress';
+import { type Page, paginate } from '@/models/report/paginate';
+import type { Report } from '@/models/report/report';
+import type { Tables } from '@/models/store';
+import {
+  periodOf,
+  type SummaryData,
+  type SummaryRange,
+  type SummarySection,
+} from '@/models/summary/options';
+import { visitSummary } from '@/models/summary/visit-summary';
+
+import { loadSummary } from './load-summary';
+
+export interface SummaryChoices {
+  range: SummaryRange;
+  custom: { from: Day | null; to: Day | null };
+  sections: SummarySection[];
+}
+
+async function chosenPeriod(
+  tables: Tables,
+  { range, custom: { from, to } }: SummaryChoices,
+  today: Day,
+): Promise<Period> {
+  if (range !== 'custom') {
+    const period = periodOf(range, today, await tables.events.list());
+    if (!period)
+      throw new Problem(
+        `No past ${range} is recorded. Add it with “Add event” in the Journal, or choose another period.`,
+      );
+    return period;
+  }
+  const { error } = pastDayField(today).array().safeParse([from, to]);
+  if (error || !from || !to) throw new Problem(`Check both dates. ${error?.issues[0]?.message}`);
+  if (from > to) throw new Problem('The first day must not be after the last day.');
+  return { from, to };
+}
+
+export function useSummary(choices: SummaryChoices): {
+  records: Loading<SummaryData>;
+  document: { report: Report; pages: Page[] } | undefined;
+} {
+  const { isSample, locale } = useServices();
+  const today = useToday();
+  const { range, custom, sections } = choices;
+  const records = useRecords(['summary', range, custom, today], async (tables) =>
+    loadSummary(tables, { period: await chosenPeriod(tables, choices, today), today, isSample }),
+  );
+  // After a failed re-read the old records would make a wrong document.
+  const data = records.error ? undefined : records.data;
+  const document = useMemo(() => {
+    const report = data && visitSummary(data, sections);
+    return report && { report, pages: paginate(report, locale.paper) };
+  }, [data, sections, locale.paper]);
+  return { records, document };
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Later } from '@/components/later';
+import { Screen } from '@/components/screen';
+import { useToday } from '@/hooks/contexts';
+import { useNavigator } from '@/hooks/use-navigator';
+import { formatDayMonth, weekdayOf, WEEKDAYS } from '@/models/day';
+import { QuickLog, RecentAdvice } from '@/modules/journal';
+import { LatestScores } from '@/modules/questionnaires';
+import { ExportReminder } from '@/modules/settings';
+import { ActiveAlerts, TodayWalking } from '@/modules/walking';
+
+import { NextVisit } from './next-visit';
+
+export function TodayScreen(): ReactNode {
+  const today = useToday();
+  const navigator = useNavigator();
+  return (
+    <Screen
+      top
+      title="Today"
+      subtitle={`${WEEKDAYS[weekdayOf(today)]} ${formatDayMonth(today)}`}
+      action={
+        <Button
+          label="When to get help"
+          icon="help"
+          kind="raised"
+          onPress={() => navigator.navigate('Help')}
+        />
+      }
+    >
+      <RecentAdvice />
+      <QuickLog />
+      <ActiveAlerts />
+      <TodayWalking />
+      <Later>
+        <Card rows>
+          <NextVisit />
+          <LatestScores />
+          <ExportReminder />
+        </Card>
+      </Later>
+    </Screen>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/card';
+import { Loaded } from '@/components/loaded';
+import { Notice } from '@/components/notice';
+import { Row } from '@/components/row';
+import { ListScreen } from '@/components/screen';
+import { WALKING_ONLY } from '@/constants/walking';
+import { useNavigator } from '@/hooks/use-navigator';
+import { useRecords } from '@/hooks/use-records';
+import { formatDay } from '@/models/day';
+import { isActive } from '@/models/walking/alerts';
+import { alertTitle } from '@/models/walking/wording';
+import { joined } from '@/models/words';
+
+export function AlertHistoryScreen(): ReactNode {
+  const navigator = useNavigator();
+  const alerts = useRecords(['alerts'], (tables) => tables.alerts.list({ newestFirst: true }));
+  return (
+    <ListScreen
+      title="Alert history"
+      list={{
+        data: alerts.data,
+        initialNumToRender: 10,
+        renderItem: ({ item }) => (
+          <Card rows>
+            <Row
+              icon={item.direction === 'worse' ? 'alert' : 'walk'}
+              color={isActive(item) ? 'caution' : undefined}
+              title={alertTitle(item)}
+              detail={joined(
+                [
+                  formatDay(item.day),
+                  isActive(item) && 'Active',
+                  item.withdrawn && 'Not borne out by later data',
+                ],
+                ' · ',
+              )}
+              onPress={() => navigator.navigate('Alert', { id: item.id })}
+            />
+          </Card>
+        ),
+      }}
+    >
+      <Loaded from={alerts}>
+        {({ length }) => length === 0 && <Notice text={`No alerts so far. ${WALKING_ONLY}`} />}
+      </Loaded>
+    </ListScreen>
+  );
+}

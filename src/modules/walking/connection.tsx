@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+
+import { ActionButton } from '@/components/action-button';
+import { announce } from '@/components/announce';
+import { Bullets } from '@/components/bullets';
+import { Card } from '@/components/card';
+import { Hint, Text } from '@/components/text';
+import { FILE_LIMITS } from '@/constants/limits';
+import { useServices } from '@/hooks/contexts';
+import { useAction } from '@/hooks/use-action';
+import type { HealthAccess } from '@/models/services';
+import { METRICS } from '@/models/walking/metrics';
+import { counted } from '@/models/words';
+
+import { connectHealth, loadDailyTable } from './refresh';
+import { useHealthRead } from './use-health-read';
+
+export const CONNECT = 'Connect health data';
+
+const IPHONE_STEPS = [
+  'Open the Health app and tap your picture.',
+  'Under Privacy, tap Apps, then Spine Tracker, and turn on every measure.',
+  'Set your height in Health, and carry the phone near your waist when you walk.',
+];
+const ANDROID_STEPS = [
+  'In Health Connect, open App permissions, then Spine Tracker, and allow Steps.',
+  'Check that your phone or a fitness app writes steps to Health Connect.',
+];
+
+const EXPLANATIONS: Record<HealthAccess, string> = {
+  notGranted:
+    'With your permission, the app reads your walking from this phone and tells you when it changes.',
+  asked:
+    'No walking data has arrived. Access may be switched off, or the phone may not have recorded any yet.',
+  granted: 'Health Connect is connected, but it holds no steps yet.',
+  needsUpdate: 'Health Connect must be installed or updated before steps can be read.',
+  unavailable:
+    'This device has no health store, so walking cannot be read. The rest of the app works without it.',
+};
+
+export function LoadTableButton({ kind }: { kind?: 'primary' }): ReactNode {
+  const services = useServices();
+  const load = useAction(async () => {
+    const count = await loadDailyTable(services);
+    if (count !== null) announce(`Loaded ${counted(count, 'value')}`);
+  });
+  return <ActionButton label="Load a daily table" kind={kind} action={load} />;
+}
+
+function PhoneConnection({ access }: { access: HealthAccess }): ReactNode {
+  const services = useServices();
+  const { retry } = useHealthRead();
+  const connect = useAction(() => connectHealth(services).then(retry));
+  const settings = useAction(() => services.health.openSettings());
+  const installed = access !== 'unavailable' && access !== 'needsUpdate';
+  return (
+    <Card title={access === 'granted' ? 'No steps yet' : CONNECT}>
+      <Text>{EXPLANATIONS[access]}</Text>
+      {access === 'notGranted' && (
+        <ActionButton label="Allow access" kind="primary" action={connect} />
+      )}
+      {access === 'notGranted' && <Hint>If no permission sheet appears:</Hint>}
+      {installed && (
+        <Bullets
+          numbered
+          items={services.health.kind === 'healthConnect' ? ANDROID_STEPS : IPHONE_STEPS}
+        />
+      )}
+      {access !== 'unavailable' && (
+        <ActionButton
+          label={installed ? 'Open settings' : 'Get Health Connect'}
+          action={settings}
+        />
+      )}
+    </Card>
+  );
+}
+
+/** How to get walking data on this device. */
+export function Connection({ access }: { access: HealthAccess }): ReactNode {
+  if (useServices().health.kind !== 'none') return <PhoneConnection access={access} />;
+  return (
+    <Card title={CONNECT}>
+      <Text>
+        A browser has no health store. On a phone, walking is read for you. Here you can load it
+        from a file.
+      </Text>
+      <Hint>{`A CSV of up to ${FILE_LIMITS.dailyTable} MB, with a “day” column (YYYY-MM-DD) and any of ${METRICS.join(', ')}.`}</Hint>
+      <LoadTableButton kind="primary" />
+    </Card>
+  );
+}

@@ -1,0 +1,9 @@
+export { ActiveAlerts } from './alerts/active-alerts';
+export { AlertHistoryScreen } from './alerts/alert-history-screen';
+export { AlertScreen } from './alerts/alert-screen';
+export { BaselineScreen } from './baseline-screen';
+export { MeasureScreen } from './measure-screen';
+export { connectHealth } from './refresh';
+export { TodayWalking } from './today-walking';
+export { useAutomaticRefresh } from './use-health-read';
+export { WalkingScreen } from './walking-screen';

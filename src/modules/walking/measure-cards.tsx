@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/card';
+import { Loaded } from '@/components/loaded';
+import { Row } from '@/components/row';
+import { Hint, Text } from '@/components/text';
+import { MEASURES } from '@/constants/walking';
+import { useServices } from '@/hooks/contexts';
+import { useNavigator } from '@/hooks/use-navigator';
+import { useRecords } from '@/hooks/use-records';
+import { eventMarkers } from '@/models/charts/panels';
+import { lastDays } from '@/models/day';
+import { METRICS } from '@/models/walking/metrics';
+import { chartEnd, type WalkingOverview } from '@/models/walking/overview';
+import { lowerFirst } from '@/models/words';
+
+import { MeasureSummary } from './measure-summary';
+
+function WhyNoScore(): ReactNode {
+  const isAndroid = useServices().health.kind === 'healthConnect';
+  const others = METRICS.filter((metric) => metric !== 'steps').map((metric) =>
+    lowerFirst(MEASURES[metric].label),
+  );
+  return (
+    <Card title="Why there is no score">
+      <Text>{`A score needs three measures, and ${isAndroid ? 'Android phones record only steps' : 'only steps have arrived'}. Your steps have their own baseline, and a lasting fall raises an alert.`}</Text>
+      <Hint>{`Not available: ${others.join(', ')}.${isAndroid ? '' : ' These need an iPhone 8 or later carried near the waist, with each one allowed in the Health app.'}`}</Hint>
+    </Card>
+  );
+}
+
+export function MeasureCards({ overview }: { overview: WalkingOverview }): ReactNode {
+  const navigator = useNavigator();
+  const period = lastDays(30, chartEnd(overview));
+  const month = useRecords(['measures', period], async (tables) => ({
+    samples: await tables.gaitSamples.list(period),
+    markers: eventMarkers(await tables.events.list(period)),
+  }));
+  return (
+    <Loaded from={month}>
+      {(shown) => (
+        <>
+          {(overview.stepsOnly ? (['steps'] as const) : METRICS).map((metric) => (
+            <Card key={metric}>
+              <Row
+                title={MEASURES[metric].label}
+                flush
+                onPress={() => navigator.navigate('Measure', { metric })}
+              />
+              <MeasureSummary
+                metric={metric}
+                overview={overview}
+                period={period}
+                panelHeight={80}
+                {...shown}
+              />
+            </Card>
+          ))}
+          {overview.stepsOnly && <WhyNoScore />}
+        </>
+      )}
+    </Loaded>
+  );
+}

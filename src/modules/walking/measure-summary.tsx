@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+
+import { Timeline } from '@/components/chart/timeline';
+import { Hint, Text } from '@/components/text';
+import { useProfile, useServices } from '@/hooks/contexts';
+import { measurePanel } from '@/models/charts/panels';
+import type { Marker } from '@/models/charts/time-chart';
+import { formatNearDay, type Period } from '@/models/day';
+import { ageOn } from '@/models/profile';
+import { ageNorm, placeInRange, type Range } from '@/models/walking/age-norms';
+import { baselineOn, baselineSize } from '@/models/walking/baseline';
+import type { Metric } from '@/models/walking/metrics';
+import { recentAverage, usualOf, type WalkingOverview } from '@/models/walking/overview';
+import type { GaitSample } from '@/models/walking/records';
+import { formatNumber, formatValue, type Units } from '@/models/walking/units';
+import { lowerFirst } from '@/models/words';
+
+interface Props {
+  metric: Metric;
+  overview: WalkingOverview;
+  period: Period;
+  samples: GaitSample[];
+  markers: Marker[];
+  panelHeight?: number;
+}
+
+const WHAT_MAY_HELP: Partial<Record<Metric, string>> = {
+  steps: 'Check that steps are allowed for this app, and carry your phone when you walk.',
+  steadiness:
+    'An iPhone works this out about weekly, once Walking Steadiness is set up in the Health app.',
+};
+const GAIT_HELP =
+  'It needs an iPhone 8 or later, carried near your waist on level ground, with your height set in the Health app.';
+
+function normSentence(metric: Metric, week: number, norm: Range, units: Units): string {
+  const place = placeInRange(week, norm);
+  const range = `${formatNumber(metric, norm.low, units)}–${formatValue(metric, norm.high, units)}`;
+  const caveat =
+    metric === 'speed' && place === 'below'
+      ? ' That range is from timed clinic walks; everyday walking is usually slower.'
+      : '';
+  return `Your latest week is ${place} the range for your age (${range}).${caveat}`;
+}
+
+/** A measure's latest value, its usual, its age range and its chart. */
+export function MeasureSummary({
+  metric,
+  overview,
+  period,
+  samples,
+  markers,
+  panelHeight,
+}: Props): ReactNode {
+  const {
+    locale: { units },
+    health,
+  } = useServices();
+  const profile = useProfile();
+  const latest = overview.latest.find((sample) => sample.metric === metric);
+  if (!latest) {
+    const help =
+      health.kind === 'none'
+        ? `Load a daily table that has a “${metric}” column.`
+        : (WHAT_MAY_HELP[metric] ?? GAIT_HELP);
+    return (
+      <>
+        <Text>Not available</Text>
+        <Hint>{help}</Hint>
+      </>
+    );
+  }
+
+  const usual = usualOf(overview, metric);
+  const norm = ageNorm(metric, ageOn(overview.asOf, profile), profile.sex);
+  const week = recentAverage(samples, metric);
+  const panel = measurePanel(metric, samples, { units, usual, norm });
+  const when = formatNearDay(latest.day, overview.asOf).replace(/^(Today|Yesterday)/, lowerFirst);
+  const progress = `${baselineOn(overview.asOf, metric, overview)?.daysUsed ?? 0} of ${baselineSize(metric).usable} ${metric === 'steadiness' ? 'readings' : 'days'}`;
+  return (
+    <>
+      <Text>
+        <Text variant="figure">{formatValue(metric, latest.value, units)}</Text>
+        {`${latest.partial ? ' so far' : ''} ${when}. ${usual ? `Your usual is ${formatValue(metric, usual.mean, units)}.` : `Building baseline: ${progress}.`}`}
+      </Text>
+      {panel.points.length > 0 && (
+        <Timeline panelHeight={panelHeight} chart={{ period, panels: [panel], markers }} />
+      )}
+      {norm && week && <Hint>{normSentence(metric, week.mean, norm, units)}</Hint>}
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import type { ReactNode } from 'react';
+
+import { Icon, type IconName } from '@/components/icon';
+import { Inline, Wrap } from '@/components/layout';
+import { ReadFailure } from '@/components/loaded';
+import { Notice } from '@/components/notice';
+import { Hint, Text } from '@/components/text';
+import { MEASURES } from '@/constants/walking';
+import { useServices } from '@/hooks/contexts';
+import { formatDay } from '@/models/day';
+import {
+  type Headline,
+  lastDataDay,
+  stoppedNotice,
+  type WalkingOverview,
+} from '@/models/walking/overview';
+import { lowerFirst } from '@/models/words';
+
+import { useHealthRead } from './use-health-read';
+
+const ICONS: Record<Headline['status'], IconName> = {
+  stable: 'level',
+  watch: 'eye',
+  changed: 'alert',
+  building: 'waiting',
+  noData: 'unknown',
+  stepsOnly: 'walk',
+};
+
+/** The status first, then its reason. Stable is grey: green would read as an all-clear. */
+export function Status({
+  headline: { status, label, reasons },
+  overview,
+}: {
+  headline: Headline;
+  overview: WalkingOverview;
+}): ReactNode {
+  const color = status === 'watch' || status === 'changed' ? 'caution' : 'text';
+  const score = status === 'building' ? null : (overview.score?.score ?? null);
+  const stopped = stoppedNotice(overview);
+  return (
+    <>
+      <Wrap spread>
+        <Inline>
+          <Icon name={ICONS[status]} color={color} size={26} />
+          <Text variant="heading" color={color}>
+            {label}
+          </Text>
+        </Inline>
+        {score !== null && <Text color="muted">{`Score ${score} of 100`}</Text>}
+      </Wrap>
+      {reasons.map((reason) => (
+        <Text key={reason}>{reason}</Text>
+      ))}
+      {stopped ? (
+        <Notice
+          tone="caution"
+          text={`${stopped} If walking has become harder, please contact your clinician.`}
+        />
+      ) : (
+        <Hint>{`Last data: ${formatDay(lastDataDay(overview)!)}`}</Hint>
+      )}
+    </>
+  );
+}
+
+/** Says when the last read failed, so that stored figures do not pass for fresh ones. */
+export function ReadProblem(): ReactNode {
+  const read = useHealthRead();
+  const { metrics } = useServices().health;
+  if (read.error) return <ReadFailure of={read} />;
+  if (!read.data || (read.data.access && read.data.failed.length === 0)) return null;
+  const { access, failed } = read.data;
+  const what =
+    access && failed.length < metrics.length
+      ? failed.map((metric) => lowerFirst(MEASURES[metric].label)).join(', ')
+      : 'walking data';
+  return (
+    <Notice
+      tone="caution"
+      text={`The phone did not give its ${what} just now. Anything shown was stored earlier. Refresh to try again.`}
+    />
+  );
+}

@@ -1,0 +1,31 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { useServices, useToday } from '@/hooks/contexts';
+import { useOnReturn } from '@/hooks/use-app-state';
+import { useRecords } from '@/hooks/use-records';
+import type { Loading } from '@/models/progress';
+import { readOverview, type WalkingOverview } from '@/models/walking/overview';
+
+import { type HealthRead, refreshWalking } from './refresh';
+
+/** The latest read of the health store, shared by every screen. `retry` reads again. */
+export function useHealthRead(): Loading<HealthRead> & { busy: boolean } {
+  const services = useServices();
+  const { data, error, isFetching, refetch } = useQuery({
+    queryKey: ['healthRead', useToday()],
+    queryFn: () => refreshWalking(services),
+    gcTime: 0,
+  });
+  return { data, error, busy: isFetching, retry: () => void refetch() };
+}
+
+/** Reads on launch, on a new day, and on return to the app. */
+export function useAutomaticRefresh(): void {
+  useOnReturn(useHealthRead().retry);
+}
+
+/** What is stored, which shows at once while a read runs. */
+export function useOverview(): Loading<WalkingOverview> {
+  const today = useToday();
+  return useRecords(['walkingOverview', today], (tables) => readOverview(tables, today));
+}
