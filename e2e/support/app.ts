@@ -1,0 +1,128 @@
+import { type Locator, type Page, test as base, expect } from '@playwright/test';
+
+import { addDays, localInstant } from '@/models/day';
+import { writeExport } from '@/models/export-file';
+import { samplePatient } from '@/models/sample/patient';
+
+export const TODAY = '2027-01-06';
+export const daysAgo = (count) => addDays(TODAY, -count);
+
+/** The app as a user meets it: by what is visible and what it is called. */
+export class App {
+  constructor(readonly page: Page) {}
+
+  control(role, name): Locator {
+    return this.page.getByRole(role, { name, exact: typeof name === 'string' });
+  }
+  text(text) {
+    return this.page.getByText(text).filter({ visible: true }).first();
+  }
+  press = (name) => this.control('button', name).first().click();
+  choose = (name) => this.control('radio', name).click();
+  tick = (name) => this.control('checkbox', name).click();
+  tab = (name) => this.control('tab', name).click();
+  type = (label, text) =>
+    this.page.getByLabel(label, { exact: true }).filter({ visible: true }).fill(text);
+  sees = (text) => expect(this.text(text)).toBeVisible();
+  lacks = (text) => expect(this.text(text)).toHaveCount(0);
+
+  /** Opens a row of the More tab. */
+  async more(row) {
+    await this.tab('More');
+    await this.press(new RegExp(`^${row}`));
+  }
+
+  async onboard({ born = '1955', region = 'Lower back', conditions = [] } = {}) {
+    await this.press('Get started');
+    await this.press('I understand');
+    await this.type('Year of birth', born);
+    await this.choose('Female');
+    await this.choose(region);
+    for (const condition of conditions) await this.tick(condition);
+    await this.press('Continue');
+    await this.press('Finish');
+    await this.sees('How is your pain today?');
+  }
+
+  async upload(button, content, name = 'file.csv') {
+    const chooser = this.page.waitForEvent('filechooser');
+    await this.press(button);
+    await (await chooser).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(content) });
+  }
+
+  /** From the first screen. */
+  async restore(text) {
+    await this.press('Restore from an export');
+    await this.upload('Choose a file', text, 'export.json');
+    await this.press('Restore this file');
+    await this.sees('How is your pain today?');
+  }
+
+  async logDay(label, pain) {
+    await this.tab('Journal');
+    await this.tab('Calendar');
+    await this.press(new RegExp(`^${label},`));
+    await this.choose(`Pain ${pain}`);
+    await this.press('Save');
+    await this.sees('Tap a day to fill it in');
+  }
+
+  /** Presses a button, and returns the HTML that the print dialog was opened on. */
+  async printed(button = 'Create PDF') {
+    await this.page.evaluate(() => {
+      window.printedHtml = new Promise((resolve) =>
+        document.addEventListener(
+          'load',
+          ({ target }) => {
+            if (target.contentWindow) target.contentWindow.print = () => resolve(target.srcdoc);
+          },
+          true,
+        ),
+      );
+    });
+    await this.press(button);
+    return this.page.evaluate(() => window.printedHtml);
+  }
+}
+
+/** The sample patient's records, as if a real user had exported them. */
+export function exportOf(days, changes = {}, today = TODAY) {
+  return writeExport({
+    exportedAt: localInstant(today).toISOString(),
+    sample: false,
+    records: { ...samplePatient(today, days), ...changes },
+  });
+}
+
+/** 14 days at 1.2 m/s (sd 0.05), then 3 at 1.0, ending yesterday. */
+export const SLOWING_TABLE = [
+  'day,speed,stepLength,steps',
+  ...Array.from(
+    { length: 17 },
+    (_, day) =>
+      `${daysAgo(17 - day)},${day >= 14 ? 1 : day % 2 ? 1.1518 : 1.2482},${day % 2 ? '0.67,5500' : '0.69,6500'}`,
+  ),
+].join('\n');
+
+/** Every journey fails on a request that leaves the app's origin, or on an uncaught error. */
+export function watchForLeaks(context, origin) {
+  const problems = [];
+  context.on('request', (request) => {
+    if (new URL(request.url()).origin !== origin && !request.url().startsWith('data:'))
+      problems.push(request.url());
+  });
+  context.on('weberror', (error) => problems.push(error.error().message));
+  return () => expect(problems).toEqual([]);
+}
+
+export const test = base.extend({
+  app: async ({ page, context, baseURL }, run) => {
+    const checkLeaks = watchForLeaks(context, baseURL);
+    await context.clock.setSystemTime(new Date(`${TODAY}T12:00:00Z`));
+    await page.goto('/');
+    await run(new App(page));
+    checkLeaks();
+  },
+});
+
+export { expect };

@@ -1,0 +1,118 @@
+import { type App, exportOf } from './app';
+
+const PROVIDER = {
+  id: 'p1',
+  name: 'Test Spine Clinic',
+  specialty: 'spineSurgeon',
+  phone: '020 7946 0000',
+  addressText: '1 Test Street',
+  lat: 51.5,
+  lon: -0.1,
+};
+
+type Look = (name: string) => Promise<void>;
+
+/** Opens a screen from a button, looks at it, and goes back. */
+async function visit(app: App, look: Look, button, name, inside?) {
+  await app.press(button);
+  await look(name);
+  await inside?.();
+  await app.press('Back');
+}
+
+export async function tourAsNewUser(app: App, look: Look) {
+  await app.sees('Get started');
+  await look('welcome');
+  await visit(app, look, 'Restore from an export', 'restore');
+  await app.press('Get started');
+  await look('disclaimer');
+  await app.press('I understand');
+  await app.press('Continue');
+  await look('about-you');
+  await app.type('Year of birth', '1955');
+  await app.choose('Male');
+  await app.choose('Lower back');
+  await app.press('Continue');
+  await look('last-step');
+  await app.press('Finish');
+  await app.sees('Add your next visit');
+  await look('empty-today');
+  await visit(app, look, /^Visit summary/, 'empty-summary');
+  await visit(app, look, 'Log today', 'empty-entry');
+  for (const tab of ['Journal', 'Calendar', 'Patterns', 'Walking', 'Exercises']) {
+    await app.tab(tab);
+    await look(`empty-${tab.toLowerCase()}`);
+  }
+}
+
+export async function tourCore(app: App, look: Look) {
+  await app.restore(exportOf(180));
+  await app.sees('Next visit');
+  await look('today');
+  await visit(app, look, 'When to get help', 'help');
+  await visit(app, look, 'What to do', 'alert');
+  await visit(app, look, 'Add details', 'entry', async () => {
+    await app.press(/^Check for warning signs/);
+    await app.tick('New weakness in an arm or leg');
+    await look('warning-check');
+    await app.press('Delete entry');
+    await look('dialog');
+    await app.press('Cancel');
+  });
+  await app.tab('Journal');
+  await look('journal');
+  await visit(app, look, 'Add event', 'event');
+  for (const view of ['Calendar', 'Patterns', 'All']) {
+    await app.tab(view);
+    await look(view.toLowerCase());
+  }
+  await app.tab('Walking');
+  await app.sees('Recovery');
+  await look('walking');
+  await visit(app, look, 'Walking speed', 'measure');
+  await visit(app, look, 'Alert history', 'alert-history');
+  await visit(app, look, 'Reset baseline', 'baseline');
+  await app.tab('More');
+  await visit(app, look, /^Visit summary/, 'summary', async () => {
+    await visit(app, look, /^Questions for my visit/, 'questions');
+    await app.choose('Custom');
+    await app.press(/^What to include/);
+    await look('summary-options');
+  });
+}
+
+export async function tourTheRest(app: App, look: Look) {
+  await app.restore(exportOf(180, { favoriteProviders: [PROVIDER] }));
+  await app.tab('Exercises');
+  await look('exercises');
+  await visit(app, look, /^Pelvic tilt/, 'exercise');
+  await app.tab('More');
+  await look('more');
+  await visit(app, look, 'My history', 'history-1', async () => {
+    for (let step = 2; step <= 8; step++) {
+      await app.press('Save and continue');
+      await app.sees(`Step ${step} of 8`);
+      await look(`history-${step}`);
+      if (step === 5) await visit(app, look, /^Apixaban/, 'medicine');
+      if (step === 6) await visit(app, look, /^MRI/, 'imaging');
+    }
+  });
+  await visit(app, look, 'Questionnaires', 'questionnaires', async () => {
+    await visit(app, look, /^ODI/, 'results');
+    await visit(app, look, /^mJOA/, 'questionnaire');
+  });
+  await visit(app, look, 'Find a doctor', 'doctors');
+  await visit(app, look, 'Favourites', 'favourites', () =>
+    visit(app, look, /^Test Spine Clinic/, 'provider'),
+  );
+  for (const row of [
+    'Profile',
+    'Daily reminder',
+    'Device lock',
+    'Export and restore',
+    'Disclaimer',
+    'Delete all data',
+  ]) {
+    await visit(app, look, new RegExp(`^${row}`), row.toLowerCase().replaceAll(' ', '-'));
+  }
+}

@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { launch } from '@/modules/shell';
+
+registerRootComponent(launch());

@@ -1,0 +1,3 @@
+export { DoctorsScreen } from './doctors-screen';
+export { FavouritesScreen } from './favourites-screen';
+export { ProviderScreen } from './provider-screen';

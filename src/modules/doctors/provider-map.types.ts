@@ -1,0 +1,7 @@
+import type { Position, Provider } from '@/models/doctors';
+
+export interface ProviderMapProps {
+  centre: Position;
+  radiusKm: number;
+  providers: Provider[];
+}

@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/card';
+import { FormChooseOne, FormText } from '@/components/form-fields';
+import { FormScreen } from '@/components/form-screen';
+import { OnceLoaded } from '@/components/screen';
+import { SPECIALTIES } from '@/constants/doctors';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { useServices } from '@/hooks/contexts';
+import { useListedRecord, useListedRecordForm } from '@/hooks/use-listed-record';
+import { attempt } from '@/models/attempt';
+import { positionOf, type Provider, providerSchema } from '@/models/doctors';
+import type { ScreenProps } from '@/models/routes';
+import type { Places } from '@/models/services';
+
+const GEOCODE_TIMEOUT_MS = 8000;
+
+/** An address that cannot be located is still saved, with no position. */
+async function located(
+  provider: Provider,
+  stored: Provider | null,
+  places: Places,
+): Promise<Provider> {
+  const { addressText } = provider;
+  if (addressText === stored?.addressText && positionOf(stored)) return provider;
+  const found = addressText
+    ? await attempt(() => places.geocode(addressText), GEOCODE_TIMEOUT_MS)
+    : null;
+  return { ...provider, ...(found && found !== 'unavailable' ? found : { lat: null, lon: null }) };
+}
+
+function ProviderForm({ stored }: { stored: Provider | null }): ReactNode {
+  const { places } = useServices();
+  const form = useListedRecordForm('favoriteProviders', stored, {
+    schema: providerSchema,
+    blank: { name: '', phone: null, addressText: null, lat: null, lon: null },
+    complete: (provider) => located(provider, stored, places),
+  });
+  const { control } = form;
+  return (
+    <FormScreen title={stored ? 'Edit provider' : 'Add a provider'} what="provider" form={form}>
+      <Card>
+        <FormText
+          control={control}
+          name="name"
+          label="Name"
+          autoCapitalize="words"
+          limit={TEXT_LIMITS.name}
+        />
+        <FormChooseOne control={control} name="specialty" label="Specialty" options={SPECIALTIES} />
+        <FormText
+          control={control}
+          name="phone"
+          label="Phone (optional)"
+          inputMode="tel"
+          limit={TEXT_LIMITS.chip}
+        />
+        <FormText
+          control={control}
+          name="addressText"
+          label="Address (optional)"
+          hint="On saving, the phone’s map service is asked where this is."
+          limit={TEXT_LIMITS.line}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function ProviderScreen({ route }: ScreenProps<'Provider'>): ReactNode {
+  return (
+    <OnceLoaded title="Provider" from={useListedRecord('favoriteProviders', route.params.id)}>
+      {(stored) => <ProviderForm stored={stored} />}
+    </OnceLoaded>
+  );
+}

@@ -1,0 +1,39 @@
+import { useState } from 'react';
+
+import { useServices } from '@/hooks/contexts';
+import { useAction } from '@/hooks/use-action';
+import type { Position } from '@/models/doctors';
+import { Problem } from '@/models/problem';
+import type { Action } from '@/models/progress';
+
+export interface SearchPlace {
+  centre: Position | null;
+  /** Null until location has been refused, when the city field takes its place. */
+  city: string | null;
+  setCity(city: string): void;
+  locate: Action;
+  findCity: Action;
+}
+
+/** `searchInMaps` takes over where this device cannot look a city up. */
+export function useSearchPlace(searchInMaps: (city: string) => Promise<void>): SearchPlace {
+  const { places } = useServices();
+  const [centre, setCentre] = useState<Position | null>(null);
+  const [city, setCity] = useState<string | null>(null);
+
+  const locate = useAction(async () => {
+    const position = await places.locate().catch(() => null);
+    setCentre(position);
+    setCity(position ? null : '');
+  });
+  const findCity = useAction(async () => {
+    const name = city?.trim();
+    if (!name) throw new Problem('Enter a city first.');
+    const found = await places.geocode(name);
+    setCentre(found === 'unavailable' ? null : found);
+    if (found === 'unavailable') await searchInMaps(name);
+    if (found === null)
+      throw new Problem('City not found. Check the spelling and your connection.');
+  });
+  return { centre, city, setCity, locate, findCity };
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from 'react';
+
+import { ActionButton } from '@/components/action-button';
+import { announce } from '@/components/announce';
+import { Bullets } from '@/components/bullets';
+import { Card } from '@/components/card';
+import { Notice } from '@/components/notice';
+import { OnceLoaded, Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { NEVER_HOLD, STOP_IF, SUPERVISED } from '@/constants/exercise-advice';
+import { EXERCISES } from '@/constants/exercises';
+import { useServices, useToday } from '@/hooks/contexts';
+import { useAction } from '@/hooks/use-action';
+import { describeDose, type Exercise, reasonsToAvoid } from '@/models/exercises';
+import type { ScreenProps } from '@/models/routes';
+
+import { type ExerciseDay, useExerciseDay } from './use-exercise-day';
+
+function ExerciseDetail({
+  exercise,
+  conditions,
+  done,
+}: ExerciseDay & { exercise: Exercise }): ReactNode {
+  const { store, newId } = useServices();
+  const key = { day: useToday(), exerciseId: exercise.id };
+  const isDone = done.includes(exercise.id);
+  const toggle = useAction(async () => {
+    await (isDone
+      ? store.exerciseLogs.remove(key)
+      : store.exerciseLogs.put({ ...key, id: newId() }));
+    announce(isDone ? 'Undone' : 'Marked done');
+  });
+  const reasons = reasonsToAvoid(exercise, conditions);
+  const precautions = [
+    ...exercise.precautions,
+    exercise.group === 'glides' && NEVER_HOLD,
+    conditions.includes('myelopathy') && SUPERVISED,
+    STOP_IF,
+  ];
+
+  return (
+    <Screen
+      title={exercise.title}
+      footer={
+        <ActionButton
+          label={isDone ? 'Done today. Undo' : 'Mark done today'}
+          kind={isDone ? 'secondary' : 'primary'}
+          action={toggle}
+        />
+      }
+    >
+      {reasons.length > 0 && (
+        <Notice tone="caution" title="Avoid this one">
+          <Bullets items={reasons} />
+        </Notice>
+      )}
+      <Card title="Sets × reps">
+        <Text>{describeDose(exercise)}</Text>
+      </Card>
+      <Card title="Steps">
+        <Bullets numbered items={exercise.steps} />
+      </Card>
+      <Notice tone="caution" title="Take care">
+        <Bullets items={precautions.filter((text) => text !== false)} />
+      </Notice>
+    </Screen>
+  );
+}
+
+export function ExerciseScreen({ route }: ScreenProps<'Exercise'>): ReactNode {
+  const exercise = EXERCISES.find(({ id }) => id === route.params.id)!;
+  return (
+    <OnceLoaded title={exercise.title} from={useExerciseDay()}>
+      {(day) => <ExerciseDetail exercise={exercise} {...day} />}
+    </OnceLoaded>
+  );
+}

@@ -1,0 +1,96 @@
+import { type ReactNode, useState } from 'react';
+
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { ChooseOne, Toggle } from '@/components/choices';
+import { Loaded } from '@/components/loaded';
+import { Notice } from '@/components/notice';
+import { Row } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { EXERCISE_GROUPS, FOLLOW_CARE_PLAN, SUPERVISED } from '@/constants/exercise-advice';
+import { EXERCISES } from '@/constants/exercises';
+import { useProfile } from '@/hooks/contexts';
+import { useNavigator } from '@/hooks/use-navigator';
+import { describeDose, type Exercise, reasonsToAvoid, suits } from '@/models/exercises';
+import { joined } from '@/models/words';
+
+import { type ExerciseDay, useExerciseDay } from './use-exercise-day';
+
+const FILTERS = { all: 'All', ...EXERCISE_GROUPS };
+
+function ExerciseList({
+  shown,
+  day: { conditions, done },
+}: {
+  shown: Exercise[];
+  day: ExerciseDay;
+}): ReactNode {
+  const navigator = useNavigator();
+  const healing = conditions.includes('recentSurgery') || conditions.includes('recentFracture');
+  return (
+    <>
+      {conditions.length === 0 && (
+        <Notice text="No condition is set, so every exercise is shown. Some may not be safe for you.">
+          <Button
+            label="Set my conditions"
+            kind="raised"
+            onPress={() => navigator.navigate('Profile')}
+          />
+        </Notice>
+      )}
+      {healing && <Notice tone="caution" text={FOLLOW_CARE_PLAN} />}
+      {conditions.includes('myelopathy') && <Notice tone="caution" text={SUPERVISED} />}
+      {shown.length === 0 && !healing && (
+        <Notice text="Nothing in this group suits your conditions. Try another group." />
+      )}
+      {shown.length > 0 && (
+        <Card rows>
+          {shown.map((exercise) => {
+            const { id, title, group } = exercise;
+            const avoid = reasonsToAvoid(exercise, conditions).length > 0;
+            const detail = joined(
+              [
+                avoid && 'Avoid with your condition',
+                done.includes(id) && 'Done today',
+                EXERCISE_GROUPS[group],
+                describeDose(exercise),
+              ],
+              ' · ',
+            );
+            return (
+              <Row
+                key={id}
+                title={title}
+                detail={detail}
+                icon={avoid ? 'alert' : done.includes(id) ? 'check' : undefined}
+                color={avoid ? 'caution' : undefined}
+                onPress={() => navigator.navigate('Exercise', { id })}
+              />
+            );
+          })}
+        </Card>
+      )}
+    </>
+  );
+}
+
+export function ExercisesScreen(): ReactNode {
+  const { region } = useProfile();
+  const [group, setGroup] = useState<keyof typeof FILTERS>('all');
+  const [forMe, setForMe] = useState(true);
+  const inGroup = EXERCISES.filter((exercise) => group === 'all' || exercise.group === group);
+  return (
+    <Screen top title="Exercises">
+      <Toggle label="Suitable for me" value={forMe} onChange={setForMe} />
+      <ChooseOne label="Group" bare options={FILTERS} value={group} onChange={setGroup} />
+      <Loaded from={useExerciseDay()}>
+        {(day) => (
+          <ExerciseList
+            day={day}
+            shown={inGroup.filter((exercise) => !forMe || suits(exercise, day.conditions, region))}
+          />
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

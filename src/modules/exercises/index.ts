@@ -1,0 +1,2 @@
+export { ExerciseScreen } from './exercise-screen';
+export { ExercisesScreen } from './exercises-screen';

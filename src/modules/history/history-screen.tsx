@@ -1,0 +1,87 @@
+import { type ReactNode, useState } from 'react';
+
+import { ActionButton } from '@/components/action-button';
+import { announce } from '@/components/announce';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { DiscardDialog } from '@/components/dialog';
+import { OnceLoaded, Screen } from '@/components/screen';
+import { Hint } from '@/components/text';
+import { useProfile, useServices, useToday } from '@/hooks/contexts';
+import { useCheckedForm, useSubmit } from '@/hooks/use-checked-form';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useRecords } from '@/hooks/use-records';
+import {
+  EMPTY_HISTORY,
+  type History,
+  HISTORY_STEPS,
+  historyFormSchema,
+  NOTHING_TYPED,
+} from '@/models/history';
+import { type Circumstances, circumstancesOn } from '@/models/warning-signs';
+
+import { saveHistory } from './save-history';
+import { STEPS } from './steps';
+
+function Wizard({
+  stored,
+  circumstances,
+}: {
+  stored: History;
+  circumstances: Circumstances;
+}): ReactNode {
+  const services = useServices();
+  const [step, setStep] = useState(stored.completedSteps % HISTORY_STEPS);
+  const isLast = step === HISTORY_STEPS - 1;
+  const form = useCheckedForm(historyFormSchema(useToday()), { ...stored, ...NOTHING_TYPED });
+  const leaving = useLeaveGuard(form.formState.isDirty);
+  const submit = useSubmit(form, async (answers) => {
+    const history = { ...answers, completedSteps: Math.max(answers.completedSteps, step + 1) };
+    await saveHistory(services, history, circumstances);
+    form.reset({ ...history, ...NOTHING_TYPED });
+    announce(isLast ? 'History saved' : `Saved. ${STEPS[step + 1]!.title}`);
+    if (isLast) leaving.leave();
+    else setStep(step + 1);
+  });
+
+  const { title, Questions } = STEPS[step]!;
+
+  return (
+    <Screen
+      key={step}
+      title="My history"
+      action={step > 0 && <Button label="Previous" kind="bar" onPress={() => setStep(step - 1)} />}
+      footer={
+        <ActionButton
+          label={isLast ? 'Finish' : 'Save and continue'}
+          kind="primary"
+          action={submit}
+        />
+      }
+    >
+      <Hint>{`Step ${step + 1} of ${HISTORY_STEPS}. Leave out anything that you are unsure of.`}</Hint>
+      <Card title={title}>
+        <Questions control={form.control} circumstances={circumstances} />
+      </Card>
+      <DiscardDialog of={leaving} />
+    </Screen>
+  );
+}
+
+export function HistoryScreen(): ReactNode {
+  const today = useToday();
+  const profile = useProfile();
+  const start = useRecords(
+    ['historyStart'],
+    async (tables) => ({
+      stored: (await tables.history.get()) ?? EMPTY_HISTORY,
+      circumstances: circumstancesOn(today, profile, await tables.events.list()),
+    }),
+    { once: true },
+  );
+  return (
+    <OnceLoaded title="My history" from={start}>
+      {(props) => <Wizard {...props} />}
+    </OnceLoaded>
+  );
+}

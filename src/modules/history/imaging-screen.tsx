@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/card';
+import { FormChooseOne, FormDate, FormText } from '@/components/form-fields';
+import { FormScreen } from '@/components/form-screen';
+import { OnceLoaded } from '@/components/screen';
+import { IMAGING_REGIONS, IMAGING_TYPES } from '@/constants/history';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { useToday } from '@/hooks/contexts';
+import { useListedRecord, useListedRecordForm } from '@/hooks/use-listed-record';
+import { pastDayField } from '@/models/fields';
+import { type Imaging, imagingSchema } from '@/models/history';
+import type { ScreenProps } from '@/models/routes';
+
+function ImagingForm({ stored }: { stored: Imaging | null }): ReactNode {
+  const today = useToday();
+  const form = useListedRecordForm('imaging', stored, {
+    schema: imagingSchema.extend({ date: pastDayField(today) }),
+    blank: { findings: null },
+  });
+  const { control } = form;
+  return (
+    <FormScreen title={stored ? 'Edit scan or test' : 'Add a scan or test'} what="scan" form={form}>
+      <Card>
+        <FormChooseOne control={control} name="type" label="Kind" options={IMAGING_TYPES} />
+        <FormDate control={control} name="date" label="Date" start={today} max={today} />
+        <FormChooseOne
+          control={control}
+          name="region"
+          label="Part of the body"
+          options={IMAGING_REGIONS}
+        />
+        <FormText
+          control={control}
+          name="findings"
+          label="What it showed (optional)"
+          multiline
+          limit={TEXT_LIMITS.note}
+        />
+      </Card>
+    </FormScreen>
+  );
+}
+
+export function ImagingScreen({ route }: ScreenProps<'Imaging'>): ReactNode {
+  return (
+    <OnceLoaded title="Scan or test" from={useListedRecord('imaging', route.params.id)}>
+      {(stored) => <ImagingForm stored={stored} />}
+    </OnceLoaded>
+  );
+}

@@ -1,0 +1,3 @@
+export { HistoryScreen } from './history-screen';
+export { ImagingScreen } from './imaging-screen';
+export { MedicationScreen } from './medication-screen';

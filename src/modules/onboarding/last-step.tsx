@@ -1,0 +1,62 @@
+import { type ReactNode, useState } from 'react';
+
+import { ActionButton } from '@/components/action-button';
+import { Card } from '@/components/card';
+import { Screen } from '@/components/screen';
+import { Hint, Text } from '@/components/text';
+import { CHECKED_ON_OPENING } from '@/constants/walking';
+import { useServices } from '@/hooks/contexts';
+import { useAction } from '@/hooks/use-action';
+import type { AboutYou } from '@/models/profile';
+import { LockSwitch } from '@/modules/settings';
+import { connectHealth } from '@/modules/walking';
+
+/** Storing the profile is what ends onboarding. */
+export function LastStep({
+  aboutYou,
+  acceptedAt,
+  onBack,
+}: {
+  aboutYou: AboutYou;
+  acceptedAt: string;
+  onBack(): void;
+}): ReactNode {
+  const services = useServices();
+  const [lockEnabled, setLockEnabled] = useState(false);
+  const saveProfile = (): Promise<void> =>
+    services.store.profile.put({
+      ...aboutYou,
+      lockEnabled,
+      disclaimerAcceptedAt: acceptedAt,
+      questions: [],
+    });
+  const finish = useAction(saveProfile);
+  const connect = useAction(() => connectHealth(services).then(saveProfile));
+  const hasHealthStore = services.health.kind !== 'none';
+
+  return (
+    <Screen
+      title="Walking and privacy"
+      onBack={onBack}
+      footer={
+        <ActionButton
+          {...(hasHealthStore
+            ? { label: 'Connect health data', action: connect }
+            : { label: 'Finish', action: finish })}
+          kind="primary"
+        />
+      }
+    >
+      <Card title="Your walking">
+        <Text>
+          {hasHealthStore
+            ? 'Your phone already measures how you walk. With your permission the app reads that, learns your usual, and tells you when it changes. It never writes to your health data.'
+            : 'On a phone, the app reads your walking from the health store. In a browser, you can load it from a file on the Walking tab.'}
+        </Text>
+        {hasHealthStore && <Hint>{`${CHECKED_ON_OPENING} Everything else works without it.`}</Hint>}
+      </Card>
+      <LockSwitch value={lockEnabled} onChange={setLockEnabled} />
+      {hasHealthStore && <ActionButton label="Finish without connecting" action={finish} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { LatestScores, QuestionnairesScreen } from './latest-scores';
+export { QuestionnaireScreen } from './questionnaire-screen';
+export { ResultsScreen } from './results-screen';

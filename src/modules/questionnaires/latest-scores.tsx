@@ -1,0 +1,91 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/card';
+import { Loaded } from '@/components/loaded';
+import { Row } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { Hint } from '@/components/text';
+import { useNavigator } from '@/hooks/use-navigator';
+import { useRecords } from '@/hooks/use-records';
+import { formatDay } from '@/models/day';
+import { idsOf } from '@/models/labels';
+import type { Loading } from '@/models/progress';
+import {
+  type Assessment,
+  bandLabel,
+  formatScore,
+  QUESTIONNAIRES,
+  type QuestionnaireType,
+  WORDING_NOTE,
+} from '@/models/questionnaires';
+
+function useLatest(): Loading<{ type: QuestionnaireType; result: Assessment | null }[]> {
+  return useRecords(['latestResults'], (tables) =>
+    Promise.all(
+      idsOf(QUESTIONNAIRES).map(async (type) => ({
+        type,
+        result: await tables.assessmentResults.last({ where: { type } }),
+      })),
+    ),
+  );
+}
+
+const describe = (result: Assessment): string =>
+  `${formatScore(result)} · ${bandLabel(result)} · ${formatDay(result.day)}`;
+
+/** Rows for Today. */
+export function LatestScores(): ReactNode {
+  const navigator = useNavigator();
+  return (
+    <Loaded from={useLatest()}>
+      {(latest) =>
+        latest.some(({ result }) => result) ? (
+          latest.map(
+            ({ type, result }) =>
+              result && (
+                <Row
+                  key={type}
+                  icon="form"
+                  title={`Last ${QUESTIONNAIRES[type].short} score`}
+                  detail={describe(result)}
+                  onPress={() => navigator.navigate('Results', { type })}
+                />
+              ),
+          )
+        ) : (
+          <Row
+            icon="form"
+            title="Questionnaires"
+            detail="None taken yet"
+            onPress={() => navigator.navigate('Questionnaires')}
+          />
+        )
+      }
+    </Loaded>
+  );
+}
+
+export function QuestionnairesScreen(): ReactNode {
+  const navigator = useNavigator();
+  return (
+    <Screen title="Questionnaires">
+      <Loaded from={useLatest()}>
+        {(latest) =>
+          latest.map(({ type, result }) => {
+            const { name, short, about } = QUESTIONNAIRES[type];
+            return (
+              <Card key={type} rows>
+                <Row
+                  title={`${short}: ${name}`}
+                  detail={`${about}\n${result ? describe(result) : 'Not taken yet'}`}
+                  onPress={() => navigator.navigate(result ? 'Results' : 'Questionnaire', { type })}
+                />
+              </Card>
+            );
+          })
+        }
+      </Loaded>
+      <Hint>{`${WORDING_NOTE}. Your clinic’s own form may give a slightly different score.`}</Hint>
+    </Screen>
+  );
+}

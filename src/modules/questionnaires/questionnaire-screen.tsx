@@ -1,0 +1,155 @@
+import { type ReactNode, useState } from 'react';
+
+import { ActionButton } from '@/components/action-button';
+import { announce } from '@/components/announce';
+import { Button } from '@/components/button';
+import { ChooseOne } from '@/components/choices';
+import { DiscardDialog } from '@/components/dialog';
+import { NewOrWorseQuestion } from '@/components/new-or-worse';
+import { Failure, Notice } from '@/components/notice';
+import { OnceLoaded, Screen } from '@/components/screen';
+import { Hint, Text } from '@/components/text';
+import { useServices, useToday } from '@/hooks/contexts';
+import { useAction } from '@/hooks/use-action';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
+import { useNavigator } from '@/hooks/use-navigator';
+import { useRecords } from '@/hooks/use-records';
+import {
+  type Answers,
+  answersNeeded,
+  type Assessment,
+  countAnswered,
+  needsBladderQuestion,
+  QUESTIONNAIRES,
+  type QuestionnaireType,
+  WORDING_NOTE,
+} from '@/models/questionnaires';
+import type { ScreenProps } from '@/models/routes';
+import { fileReport, signsOf } from '@/models/warning-signs';
+
+import { saveResult } from './save-result';
+
+/** New bladder trouble is an emergency in any circumstances. */
+const ANY = { neckProblem: false, recentSurgery: false };
+
+function Questions({
+  type,
+  last,
+}: {
+  type: QuestionnaireType;
+  last: Assessment | null;
+}): ReactNode {
+  const services = useServices();
+  const today = useToday();
+  const navigator = useNavigator();
+  const { short, items } = QUESTIONNAIRES[type];
+  const [page, setPage] = useState(0);
+  const [answers, setAnswers] = useState<Answers>(() => items.map(() => null));
+  const [bladderIsNew, setBladderIsNew] = useState<boolean>();
+  const answered = countAnswered(answers);
+  const leaving = useLeaveGuard(answered > 0);
+
+  const reportBladder = useAction(
+    (isNew: boolean | undefined) => {
+      setBladderIsNew(isNew);
+      return fileReport(services.store, {
+        date: today,
+        source: 'mjoa',
+        signs: signsOf({ bladder: isNew }, ANY),
+      });
+    },
+    { everyTap: true },
+  );
+  const submit = useAction(async () => {
+    await saveResult(services, type, answers);
+    announce('Result saved');
+    leaving.leave(() => navigator.popTo('Results', { type }));
+  });
+
+  function answer(points: number | null): void {
+    const next = answers.map((old, index) => (index === page ? points : old));
+    setAnswers(next);
+    if (bladderIsNew && !needsBladderQuestion(type, next, last)) void reportBladder.run(undefined);
+  }
+  function turnTo(next: number): void {
+    setPage(next);
+    announce(items[next]!.question);
+  }
+
+  const { question, answers: options } = items[page]!;
+  const chosen = answers[page] ?? null;
+  const isLast = page === items.length - 1;
+  const canSkip = answersNeeded(type) < items.length;
+  const askBladder = isLast && needsBladderQuestion(type, answers, last);
+  const lacking = answered < answersNeeded(type);
+
+  return (
+    <Screen
+      key={page}
+      title={`${short}: ${page + 1} of ${items.length}`}
+      action={page > 0 && <Button label="Previous" kind="bar" onPress={() => turnTo(page - 1)} />}
+      footer={
+        isLast ? (
+          <ActionButton
+            label="See my score"
+            kind="primary"
+            disabled={lacking || (askBladder && bladderIsNew === undefined)}
+            action={submit}
+          />
+        ) : (
+          <Button
+            label={chosen === null && canSkip ? 'Skip' : 'Next'}
+            kind={chosen === null ? 'secondary' : 'primary'}
+            disabled={chosen === null && !canSkip}
+            onPress={() => turnTo(page + 1)}
+          />
+        )
+      }
+    >
+      <Text variant="heading">{question}</Text>
+      {isLast && lacking && (
+        <Notice
+          text={`Answer ${canSkip ? 'at least' : 'all'} ${answersNeeded(type)} questions to get a score. You have answered ${answered}.`}
+        />
+      )}
+      <ChooseOne
+        label={question}
+        bare
+        list
+        options={Object.fromEntries(options.entries())}
+        value={chosen === null ? null : String(chosen)}
+        onChange={(id) => answer(Number(id))}
+        onClear={() => answer(null)}
+      />
+      {askBladder && (
+        <NewOrWorseQuestion
+          symptom="bladder"
+          name="Trouble passing urine"
+          value={bladderIsNew}
+          onChange={reportBladder.run}
+          circumstances={ANY}
+        />
+      )}
+      <Failure error={reportBladder.error} />
+      <Hint>{`${WORDING_NOTE}.`}</Hint>
+      <DiscardDialog of={leaving} />
+    </Screen>
+  );
+}
+
+export function QuestionnaireScreen({
+  route: {
+    params: { type },
+  },
+}: ScreenProps<'Questionnaire'>): ReactNode {
+  const last = useRecords(
+    ['lastResult', type],
+    (tables) => tables.assessmentResults.last({ where: { type } }),
+    { once: true },
+  );
+  return (
+    <OnceLoaded title={QUESTIONNAIRES[type].short} from={last}>
+      {(result) => <Questions type={type} last={result} />}
+    </OnceLoaded>
+  );
+}

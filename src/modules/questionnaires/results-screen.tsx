@@ -1,0 +1,116 @@
+import type { ReactNode } from 'react';
+
+import { ActionButton } from '@/components/action-button';
+import { AdviceNotice } from '@/components/advice-notice';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Timeline } from '@/components/chart/timeline';
+import { DeleteButton } from '@/components/dialog';
+import { Loaded } from '@/components/loaded';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { Hint, Text } from '@/components/text';
+import { useProfile, useServices, useToday } from '@/hooks/contexts';
+import { useAction } from '@/hooks/use-action';
+import { useNavigator } from '@/hooks/use-navigator';
+import { useRecords } from '@/hooks/use-records';
+import { resultsChart } from '@/models/charts/panels';
+import { formatDay } from '@/models/day';
+import {
+  answeredNote,
+  type Assessment,
+  bandLabel,
+  compareScores,
+  formatScore,
+  QUESTIONNAIRES,
+  signsOfResult,
+  WORDING_NOTE,
+} from '@/models/questionnaires';
+import { questionnaireReport } from '@/models/report/questionnaire-report';
+import { shareReport } from '@/models/report/share';
+import type { ScreenProps } from '@/models/routes';
+import { describeSigns, type WarningSign } from '@/models/warning-signs';
+
+function ResultCard({ result }: { result: Assessment }): ReactNode {
+  const { store } = useServices();
+  const remove = useAction(() => store.assessmentResults.remove(result));
+  return (
+    <Card>
+      <Text>{`${formatDay(result.day)}: ${formatScore(result)}, ${answeredNote(result)}`}</Text>
+      <DeleteButton what="result" about={formatDay(result.day)} action={remove} />
+    </Card>
+  );
+}
+
+function Results({
+  results,
+  reported,
+}: {
+  results: Assessment[];
+  reported: WarningSign[];
+}): ReactNode {
+  const services = useServices();
+  const profile = useProfile();
+  const today = useToday();
+  const share = useAction(() =>
+    shareReport(questionnaireReport(results, profile, today, services.isSample), services),
+  );
+  const latest = results.at(-1)!;
+  const before = results.at(-2);
+  const change = before && compareScores(before, latest);
+  const signs = [...reported, ...signsOfResult(latest, before)];
+  return (
+    <>
+      <AdviceNotice signs={signs}>
+        <Text variant="small">{`${describeSigns(signs)}.`}</Text>
+      </AdviceNotice>
+      <Card title={`${formatScore(latest)} · ${bandLabel(latest)}`}>
+        {change && (
+          <Text>{`${change.text} since ${formatDay(before.day)}.${change.matters ? ' A change of this size is worth telling your care team.' : ''}`}</Text>
+        )}
+        <Timeline chart={resultsChart(results)} />
+        <Hint>{`${formatDay(latest.day)}. ${WORDING_NOTE}.`}</Hint>
+        <ActionButton label="Share report" action={share} />
+      </Card>
+      {[...results].reverse().map((result) => (
+        <ResultCard key={result.id} result={result} />
+      ))}
+    </>
+  );
+}
+
+export function ResultsScreen({
+  route: {
+    params: { type },
+  },
+}: ScreenProps<'Results'>): ReactNode {
+  const navigator = useNavigator();
+  const records = useRecords(['results', type], async (tables) => {
+    const results = await tables.assessmentResults.list({ where: { type } });
+    const date = results.at(-1)?.day;
+    const report =
+      type === 'mjoa' && date ? await tables.warningReports.get({ date, source: 'mjoa' }) : null;
+    return { results, reported: report?.signs ?? [] };
+  });
+  return (
+    <Screen
+      title={`${QUESTIONNAIRES[type].short} results`}
+      footer={
+        <Button
+          label="Take it again"
+          onPress={() => navigator.navigate('Questionnaire', { type })}
+        />
+      }
+    >
+      <Loaded from={records}>
+        {(found) =>
+          found.results.length > 0 ? (
+            <Results {...found} />
+          ) : (
+            <Notice text="There are no results. Take the questionnaire to get a score." />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

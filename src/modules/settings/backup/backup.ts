@@ -1,0 +1,80 @@
+import { formatDay, localDay } from '@/models/day';
+import { type ExportFile, readExport, writeExport } from '@/models/export-file';
+import { Problem } from '@/models/problem';
+import type { Records } from '@/models/records';
+import type { Services } from '@/models/services';
+import { DEFAULT_SETTINGS, type Settings } from '@/models/settings';
+import { changeSettings, readRecords, replaceRecords } from '@/models/store';
+
+type Needs = Pick<Services, 'store' | 'now' | 'isSample'>;
+
+export function lastExportNote({ lastExportAt }: Settings): string {
+  return lastExportAt
+    ? `Last export made on ${formatDay(localDay(new Date(lastExportAt)))}`
+    : 'No export made yet';
+}
+
+export async function exportAll({
+  store,
+  files,
+  now,
+  isSample,
+}: Needs & Pick<Services, 'files'>): Promise<void> {
+  const moment = now();
+  const exportedAt = moment.toISOString();
+  const records = await store.transaction(readRecords);
+  const settings = { ...(records.settings ?? DEFAULT_SETTINGS), lastExportAt: exportedAt };
+  const text = writeExport({ exportedAt, sample: isSample, records: { ...records, settings } });
+  await files.shareJson(`spine-${isSample ? 'sample' : 'export'}-${localDay(moment)}.json`, text);
+  await changeSettings(store, { lastExportAt: exportedAt });
+}
+
+/** Throws unless the file may replace these records. */
+export function checkRestorable({ sample, records }: ExportFile, isSample: boolean): void {
+  if (!records.profile) throw new Problem('The file has no profile, so it is not a whole export.');
+  if (sample && !isSample)
+    throw new Problem('This file holds sample data, which cannot go into your own records.');
+  if (!sample && isSample)
+    throw new Problem(
+      'You are looking at sample data. Choose “Start my own journal” first, then restore.',
+    );
+}
+
+/** The lock never goes off. It comes on only where the phone can unlock it again. */
+function withLock(records: Records, isOn: boolean, canLock: boolean): Records {
+  const { profile } = records;
+  return {
+    ...records,
+    profile: profile && { ...profile, lockEnabled: isOn || (profile.lockEnabled && canLock) },
+  };
+}
+
+/** Replaces every record in one transaction, keeping a copy of what was there. */
+export async function restore(
+  { store, now, isSample, lock }: Needs & Pick<Services, 'lock'>,
+  file: ExportFile,
+): Promise<void> {
+  checkRestorable(file, isSample);
+  const canLock = (await lock.state()) === 'ready';
+  await store.transaction(async (tables) => {
+    const current = await readRecords(tables);
+    const savedAt = now().toISOString();
+    await tables.restoreCopy.put(
+      current.profile && {
+        savedAt,
+        file: writeExport({ exportedAt: savedAt, sample: isSample, records: current }),
+      },
+    );
+    await replaceRecords(
+      tables,
+      withLock(file.records, current.profile?.lockEnabled ?? false, canLock),
+    );
+  });
+}
+
+/** Itself a restore, so what was added since is kept in the copy, and undoing again brings it back. */
+export async function undoRestore(services: Needs & Pick<Services, 'lock'>): Promise<void> {
+  const copy = await services.store.restoreCopy.get();
+  if (!copy) throw new Problem('There is no restore to undo.');
+  await restore(services, readExport(copy.file));
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+
+import { ReadFailure } from '@/components/loaded';
+import { Row } from '@/components/row';
+import { useToday } from '@/hooks/contexts';
+import { useNavigator } from '@/hooks/use-navigator';
+import { useRecords } from '@/hooks/use-records';
+import { daysBetween } from '@/models/day';
+import { readSettings } from '@/models/store';
+import { counted } from '@/models/words';
+
+const QUIET_DAYS = 30;
+
+/** A row for Today, once an entry has gone 30 days without being in an export. */
+export function ExportReminder(): ReactNode {
+  const today = useToday();
+  const navigator = useNavigator();
+  const unexported = useRecords(['unexported'], async (tables) =>
+    tables.journalEntries.countChangedSince((await readSettings(tables)).lastExportAt ?? ''),
+  );
+  const { count = 0, firstDate } = unexported.data ?? {};
+  return (
+    <>
+      <ReadFailure of={unexported} />
+      {firstDate && daysBetween(firstDate, today) >= QUIET_DAYS && (
+        <Row
+          icon="save"
+          title="Make a backup"
+          detail={`${counted(count, 'entry is', 'entries are')} not in any export`}
+          onPress={() => navigator.navigate('Backup')}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import { type ReactNode, useState } from 'react';
+
+import { ActionButton } from '@/components/action-button';
+import { Button } from '@/components/button';
+import { Card } from '@/components/card';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { TextField } from '@/components/text-field';
+import { useSession } from '@/hooks/contexts';
+import { useAction } from '@/hooks/use-action';
+import { useNavigator } from '@/hooks/use-navigator';
+
+const WORD = 'DELETE';
+
+export function DeleteAllScreen(): ReactNode {
+  const navigator = useNavigator();
+  const erase = useAction(useSession().eraseAll);
+  const [typed, setTyped] = useState('');
+  return (
+    <Screen
+      title="Delete all data"
+      footer={
+        <ActionButton
+          label="Delete everything"
+          kind="danger"
+          disabled={typed.trim().toUpperCase() !== WORD}
+          action={erase}
+        />
+      }
+    >
+      <Card>
+        <Text>
+          This removes your journal, walking record, history, scores and settings from this device.
+          There is no cloud copy, and it cannot be undone.
+        </Text>
+        <Text>
+          Files that you have already shared, and the phone’s own health data, are not affected.
+        </Text>
+        <Button label="Export first" onPress={() => navigator.navigate('Backup')} />
+      </Card>
+      <Card>
+        <TextField
+          label={`Type ${WORD} to confirm`}
+          autoCapitalize="characters"
+          value={typed}
+          onChange={setTyped}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,10 @@
+export { BackupScreen } from './backup/backup-screen';
+export { ExportReminder } from './backup/export-reminder';
+export { RestoreCard } from './backup/restore-card';
+export { DeleteAllScreen } from './delete-all-screen';
+export { Disclaimer, DisclaimerScreen } from './disclaimer';
+export { LockGate } from './lock/lock-gate';
+export { LockScreen } from './lock/lock-screen';
+export { LockSwitch } from './lock/lock-switch';
+export { MoreScreen } from './more-screen';
+export { AboutYouFields, ProfileScreen } from './profile-screen';

@@ -1,0 +1,19 @@
+import type { ReactNode } from 'react';
+
+import { Screen } from '@/components/screen';
+import { useProfile, useServices } from '@/hooks/contexts';
+import { changeProfile } from '@/models/store';
+
+import { LockSwitch } from './lock-switch';
+
+export function LockScreen(): ReactNode {
+  const { store } = useServices();
+  return (
+    <Screen title="Privacy">
+      <LockSwitch
+        value={useProfile().lockEnabled}
+        onChange={(lockEnabled) => changeProfile(store, { lockEnabled })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/card';
+import { Toggle } from '@/components/choices';
+import { Loaded } from '@/components/loaded';
+import { Failure } from '@/components/notice';
+import { Hint, Text } from '@/components/text';
+import { useServices } from '@/hooks/contexts';
+import { useAction } from '@/hooks/use-action';
+import { useRecords } from '@/hooks/use-records';
+import { Problem } from '@/models/problem';
+
+import { NO_PASSCODE } from './use-lock';
+
+/** Turning the lock on or off takes a successful check. */
+export function LockSwitch({
+  value,
+  onChange,
+}: {
+  value: boolean;
+  onChange(on: boolean): Promise<void> | void;
+}): ReactNode {
+  const { lock, isSample } = useServices();
+  const state = useRecords(['lockState'], () => lock.state(), { once: true });
+  const change = useAction(async (on: boolean) => {
+    if ((await lock.state()) !== 'ready') throw new Problem(NO_PASSCODE);
+    if (!(await lock.authenticate()))
+      throw new Problem(`The check did not succeed, so the lock is still ${on ? 'off' : 'on'}.`);
+    await onChange(on);
+  });
+  return (
+    <Card title="Device lock">
+      <Loaded from={state}>
+        {(known) =>
+          known === 'unsupported' ? (
+            <Text>
+              {isSample
+                ? 'The lock needs a phone and your own journal.'
+                : 'The lock needs a phone. A browser cannot check that it is you.'}
+            </Text>
+          ) : (
+            <>
+              <Toggle label="Lock this app" value={value} onChange={change.run} />
+              <Failure error={change.error} />
+              <Hint>
+                Asks for your face, fingerprint or passcode on opening, and after 5 minutes away.
+              </Hint>
+            </>
+          )
+        }
+      </Loaded>
+    </Card>
+  );
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/card';
+import { ReadFailure } from '@/components/loaded';
+import { Row } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { useProfile } from '@/hooks/contexts';
+import { useNavigator } from '@/hooks/use-navigator';
+import { useRecords } from '@/hooks/use-records';
+import { readSettings } from '@/models/store';
+
+import { lastExportNote } from './backup/backup';
+
+export function MoreScreen(): ReactNode {
+  const { navigate } = useNavigator();
+  const { lockEnabled } = useProfile();
+  const settings = useRecords(['settings'], readSettings);
+  return (
+    <Screen top title="More">
+      <Card rows>
+        <Row
+          icon="document"
+          title="Visit summary"
+          detail="A PDF for your surgeon"
+          onPress={() => navigate('Summary')}
+        />
+        <Row icon="history" title="My history" onPress={() => navigate('History')} />
+        <Row icon="form" title="Questionnaires" onPress={() => navigate('Questionnaires')} />
+      </Card>
+      <Card rows>
+        <Row icon="place" title="Find a doctor" onPress={() => navigate('Doctors')} />
+        <Row icon="star" title="Favourites" onPress={() => navigate('Favourites')} />
+      </Card>
+      <ReadFailure of={settings} />
+      <Card rows>
+        <Row icon="person" title="Profile" onPress={() => navigate('Profile')} />
+        <Row
+          icon="bell"
+          title="Daily reminder"
+          detail={settings.data && (settings.data.reminderTime ?? 'Off')}
+          onPress={() => navigate('Reminder')}
+        />
+        <Row
+          icon="lock"
+          title="Device lock"
+          detail={lockEnabled ? 'On' : 'Off'}
+          onPress={() => navigate('Lock')}
+        />
+        <Row
+          icon="save"
+          title="Export and restore"
+          detail={settings.data && lastExportNote(settings.data)}
+          onPress={() => navigate('Backup')}
+        />
+      </Card>
+      <Card rows>
+        <Row icon="info" title="Disclaimer" onPress={() => navigate('Disclaimer')} />
+        <Row
+          icon="trash"
+          color="danger"
+          title="Delete all data"
+          onPress={() => navigate('DeleteAll')}
+        />
+      </Card>
+    </Screen>
+  );
+}

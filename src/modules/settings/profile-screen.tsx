@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import type { Control } from 'react-hook-form';
+
+import { Card } from '@/components/card';
+import { FormChooseMany, FormChooseOne, FormDate, FormText } from '@/components/form-fields';
+import { FormScreen } from '@/components/form-screen';
+import { TEXT_LIMITS } from '@/constants/limits';
+import { CONDITIONS, SEXES, SPINE_REGIONS } from '@/constants/profile';
+import { useProfile, useServices, useToday } from '@/hooks/contexts';
+import { useRecordForm } from '@/hooks/use-record-form';
+import { type AboutYouForm, aboutYouSchema } from '@/models/profile';
+import { changeProfile } from '@/models/store';
+
+export function AboutYouFields({ control }: { control: Control<AboutYouForm> }): ReactNode {
+  return (
+    <>
+      <Card>
+        <FormText control={control} name="birthYear" label="Year of birth" inputMode="numeric" />
+        <FormChooseOne
+          control={control}
+          name="sex"
+          label="Sex"
+          hint="Used to compare your walking with your age group."
+          options={SEXES}
+        />
+        <FormChooseOne
+          control={control}
+          name="region"
+          label="Where is your main problem?"
+          options={SPINE_REGIONS}
+        />
+      </Card>
+      <Card>
+        <FormChooseMany
+          control={control}
+          name="conditions"
+          label="Conditions that you have been told of"
+          hint="Optional. They decide which exercises are shown."
+          list
+          options={CONDITIONS}
+        />
+      </Card>
+    </>
+  );
+}
+
+export function ProfileScreen(): ReactNode {
+  const { store } = useServices();
+  const today = useToday();
+  const { birthYear, sex, region, conditions, name, birthDate } = useProfile();
+  const form = useRecordForm({
+    schema: aboutYouSchema(today),
+    initial: { birthYear: String(birthYear), sex, region, conditions, name, birthDate },
+    save: (aboutYou) => changeProfile(store, aboutYou),
+  });
+  const { control } = form;
+  return (
+    <FormScreen title="Profile" what="profile" form={form}>
+      <Card>
+        <FormText
+          control={control}
+          name="name"
+          label="Name (optional)"
+          hint="Printed on your summary, so a clinic can file it."
+          autoCapitalize="words"
+          limit={TEXT_LIMITS.name}
+        />
+        <FormDate
+          control={control}
+          name="birthDate"
+          label="Date of birth (optional)"
+          start={`${birthYear}-01-01`}
+          max={today}
+          optional
+        />
+      </Card>
+      <AboutYouFields control={control} />
+    </FormScreen>
+  );
+}

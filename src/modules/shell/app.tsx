@@ -1,0 +1,47 @@
+import { useFonts } from 'expo-font';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Button } from '@/components/button';
+import { FONT_FILES } from '@/components/font-files';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+import { SessionContext } from '@/hooks/contexts';
+import { ThemeContext, useDeviceTheme } from '@/hooks/theme/use-theme';
+
+import { AppFrame } from './app-frame';
+import { OpenApp } from './open-app';
+import type { Sessions } from './sessions';
+
+export function App({ sessions }: { sessions: Sessions }): ReactNode {
+  const state = useSyncExternalStore(sessions.subscribe, sessions.current);
+  const [fontsLoaded, fontError] = useFonts(FONT_FILES);
+  const ready = state !== null && (fontsLoaded || fontError !== null);
+  useEffect(() => {
+    if (ready) hideSplash();
+  }, [ready]);
+
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <ThemeContext value={useDeviceTheme()}>
+        <SessionContext value={sessions}>
+          <AppFrame>
+            {ready &&
+              ('failure' in state ? (
+                <Screen
+                  top
+                  title="Cannot open your records"
+                  footer={<Button label="Try again" kind="primary" onPress={state.retry} />}
+                >
+                  <Notice tone="caution" text={state.failure} urgent />
+                </Screen>
+              ) : (
+                <OpenApp key={state.key} services={state.services} client={state.client} />
+              ))}
+          </AppFrame>
+        </SessionContext>
+      </ThemeContext>
+    </SafeAreaProvider>
+  );
+}

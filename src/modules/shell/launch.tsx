@@ -1,0 +1,17 @@
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ComponentType } from 'react';
+
+import { createDevices } from '@/modules/device';
+import { databases } from '@/modules/storage';
+
+import { App } from './app';
+import { createSessions } from './sessions';
+
+/** Builds the real services once. The database starts opening before anything is drawn. */
+export function launch(): ComponentType {
+  void preventAutoHideAsync();
+  const sessions = createSessions(createDevices(), databases);
+  return function Root() {
+    return <App sessions={sessions} />;
+  };
+}

@@ -1,0 +1,57 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { type ReactNode, useState } from 'react';
+
+import { ReadFailure } from '@/components/loaded';
+import { Screen } from '@/components/screen';
+import { ProfileContext, ServicesContext, TodayContext, useServices } from '@/hooks/contexts';
+import { useRecords } from '@/hooks/use-records';
+import { Onboarding } from '@/modules/onboarding';
+import { LockGate } from '@/modules/settings';
+
+import { Navigation } from './navigation';
+import { SampleBanner } from './sample-banner';
+import type { OpenSession } from './sessions';
+import { useCurrentDay } from './use-current-day';
+import { readStartingTab } from './last-tab';
+
+function Entrance(): ReactNode {
+  const services = useServices();
+  const profile = useRecords(['profile'], (tables) => tables.profile.get());
+  const tab = useRecords(['startingTab'], () => readStartingTab(services));
+
+  // Someone who has just set the app up is not asked to unlock it.
+  const [wasNew, setWasNew] = useState(false);
+  if (profile.data === null && !wasNew) setWasNew(true);
+
+  // A failed read must never pass for a new user.
+  if (profile.data === undefined) {
+    return (
+      !!profile.error && (
+        <Screen top title="Cannot open your records">
+          <ReadFailure of={profile} />
+        </Screen>
+      )
+    );
+  }
+  if (profile.data === null) return <Onboarding />;
+  return (
+    <ProfileContext value={profile.data}>
+      <LockGate justSetUp={wasNew}>
+        {services.isSample && <SampleBanner />}
+        {tab.data && <Navigation startingTab={tab.data} />}
+      </LockGate>
+    </ProfileContext>
+  );
+}
+
+export function OpenApp({ services, client }: Omit<OpenSession, 'key'>): ReactNode {
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={client}>
+        <TodayContext value={useCurrentDay(services.now)}>
+          <Entrance />
+        </TodayContext>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,31 @@
+import { Component, type ReactNode } from 'react';
+
+import { Button } from '@/components/button';
+import { Notice } from '@/components/notice';
+import { Screen } from '@/components/screen';
+
+/** Keeps a crash inside its own screen, so that the others, and export, still work. */
+export class ScreenBoundary extends Component<
+  { top?: boolean; children: ReactNode },
+  { crashed: boolean }
+> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError(): { crashed: boolean } {
+    return { crashed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.crashed) return this.props.children;
+    return (
+      <Screen top={this.props.top} title="This screen stopped">
+        <Notice
+          tone="caution"
+          text="Your saved records are not affected. The other screens still work, and you can export everything from More."
+          urgent
+        />
+        <Button label="Try again" onPress={() => this.setState({ crashed: false })} />
+      </Screen>
+    );
+  }
+}

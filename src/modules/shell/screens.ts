@@ -1,0 +1,71 @@
+import type { ComponentType } from 'react';
+
+import type { Routes, ScreenProps, TabName } from '@/models/routes';
+import { DoctorsScreen, FavouritesScreen, ProviderScreen } from '@/modules/doctors';
+import { ExerciseScreen, ExercisesScreen } from '@/modules/exercises';
+import { HistoryScreen, ImagingScreen, MedicationScreen } from '@/modules/history';
+import {
+  EntryScreen,
+  EventScreen,
+  HelpScreen,
+  JournalScreen,
+  ReminderScreen,
+} from '@/modules/journal';
+import { QuestionnaireScreen, QuestionnairesScreen, ResultsScreen } from '@/modules/questionnaires';
+import {
+  BackupScreen,
+  DeleteAllScreen,
+  DisclaimerScreen,
+  LockScreen,
+  MoreScreen,
+  ProfileScreen,
+} from '@/modules/settings';
+import { QuestionsScreen, SummaryScreen } from '@/modules/summary';
+import { TodayScreen } from '@/modules/today';
+import {
+  AlertHistoryScreen,
+  AlertScreen,
+  BaselineScreen,
+  MeasureScreen,
+  WalkingScreen,
+} from '@/modules/walking';
+
+// Each is behind a function, so its code is evaluated only when the screen is first opened.
+
+export const TABS: Record<TabName, () => ComponentType> = {
+  Today: () => TodayScreen,
+  Journal: () => JournalScreen,
+  Walking: () => WalkingScreen,
+  Exercises: () => ExercisesScreen,
+  More: () => MoreScreen,
+};
+
+export const PUSHED: {
+  [Name in Exclude<keyof Routes, 'Tabs'>]: () => ComponentType<ScreenProps<Name>>;
+} = {
+  Entry: () => EntryScreen,
+  Event: () => EventScreen,
+  Help: () => HelpScreen,
+  Reminder: () => ReminderScreen,
+  Measure: () => MeasureScreen,
+  Alert: () => AlertScreen,
+  AlertHistory: () => AlertHistoryScreen,
+  Baseline: () => BaselineScreen,
+  Summary: () => SummaryScreen,
+  Questions: () => QuestionsScreen,
+  History: () => HistoryScreen,
+  Medication: () => MedicationScreen,
+  Imaging: () => ImagingScreen,
+  Questionnaires: () => QuestionnairesScreen,
+  Questionnaire: () => QuestionnaireScreen,
+  Results: () => ResultsScreen,
+  Exercise: () => ExerciseScreen,
+  Doctors: () => DoctorsScreen,
+  Favourites: () => FavouritesScreen,
+  Provider: () => ProviderScreen,
+  Profile: () => ProfileScreen,
+  Lock: () => LockScreen,
+  Backup: () => BackupScreen,
+  DeleteAll: () => DeleteAllScreen,
+  Disclaimer: () => DisclaimerScreen,
+};

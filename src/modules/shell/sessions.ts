@@ -1,0 +1,104 @@
+import type { QueryClient } from '@tanstack/react-query';
+
+import { followStore } from '@/hooks/use-records';
+import { noLock, silentNotifier } from '@/models/absent-devices';
+import { localDay } from '@/models/day';
+import { problemText } from '@/models/problem';
+import type { Devices, Services, Session } from '@/models/services';
+import { replaceRecords } from '@/models/store';
+import { fixedHealthSource } from '@/models/walking/fixed-source';
+import type { Databases } from '@/modules/storage';
+
+import { createQueryClient } from './query-client';
+
+export interface OpenSession {
+  /** Differs for each database opened, so that nothing on screen outlives its records. */
+  key: number;
+  services: Services;
+  client: QueryClient;
+}
+
+export type SessionState = OpenSession | { failure: string; retry(): void } | null;
+
+export interface Sessions extends Session {
+  /** Null while the database opens. */
+  current(): SessionState;
+  subscribe(listener: () => void): () => void;
+}
+
+/** Decides which database the app is showing: the user's, or the sample's. */
+export function createSessions(devices: Devices, databases: Databases): Sessions {
+  const listeners = new Set<() => void>();
+  let state: SessionState = null;
+  let open: OpenSession | null = null;
+  let opened = 0;
+
+  function publish(next: SessionState): void {
+    state = next;
+    listeners.forEach((listener) => listener());
+  }
+
+  function show(services: Services): void {
+    const client = createQueryClient();
+    followStore(client, services.store);
+    publish((open = { key: ++opened, services, client }));
+  }
+
+  async function close(): Promise<void> {
+    const closing = open;
+    open = null;
+    publish(null);
+    closing?.client.clear();
+    await closing?.services.store.close();
+  }
+
+  /** Leaves whatever is open, does `between`, and opens the user's records. */
+  async function reopen(between?: () => Promise<void>): Promise<void> {
+    try {
+      if (state) await close();
+      await between?.();
+      show({ ...devices, store: await databases.openRecords(), isSample: false });
+    } catch (error) {
+      publish({ failure: problemText(error), retry: () => void reopen(between) });
+    }
+  }
+
+  void reopen();
+  // Copies shared last time. If this fails, the next launch tries again.
+  devices.files.clearCache().catch(() => undefined);
+
+  return {
+    current: () => state,
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    async enterSample(recordsFor) {
+      const records = recordsFor(localDay(devices.now()));
+      const store = await databases.openScratch();
+      const profile = records.profile && { ...records.profile, lockEnabled: false };
+      await store.transaction((tables) => replaceRecords(tables, { ...records, profile }));
+      await close();
+      show({
+        ...devices,
+        store,
+        isSample: true,
+        health: fixedHealthSource([]),
+        notifier: silentNotifier,
+        lock: noLock,
+      });
+    },
+    leaveSample: () => reopen(),
+    eraseAll() {
+      if (open?.services.isSample) return reopen();
+      return reopen(async () => {
+        await databases.eraseRecords();
+        await Promise.all([
+          devices.notifier.clear(),
+          devices.files.clearCache(),
+          devices.preferences.clear(),
+        ]);
+      });
+    },
+  };
+}

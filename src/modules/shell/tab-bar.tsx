@@ -1,0 +1,58 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Icon, type IconName } from '@/components/icon';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { RADIUS } from '@/constants/theme';
+import { themedStyles } from '@/hooks/theme/use-theme';
+import type { TabName } from '@/models/routes';
+
+const ICONS: Record<TabName, IconName> = {
+  Today: 'today',
+  Journal: 'journal',
+  Walking: 'walk',
+  Exercises: 'exercise',
+  More: 'more',
+};
+
+const useStyles = themedStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.line,
+  },
+  tab: { flex: 1, alignItems: 'center', paddingVertical: 6, gap: 2 },
+  pill: { paddingHorizontal: 16, paddingVertical: 4, borderRadius: RADIUS.pill },
+  on: { backgroundColor: colors.accent },
+}));
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const on = index === state.index;
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            label={name}
+            on={on}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, on && styles.on]}>
+              <Icon name={ICONS[name as TabName]} color={on ? 'onAccent' : 'muted'} />
+            </View>
+            <Text variant="tab" color={on ? 'accent' : 'muted'}>
+              {name}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
