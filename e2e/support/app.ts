@@ -1,11 +1,10 @@
 import { type Locator, type Page, test as base, expect } from '@playwright/test';
 
-import { addDays, localInstant } from '@/models/day';
+import { daysAgo, TODAY } from '@test/records';
+
+import { localInstant } from '@/models/day';
 import { writeExport } from '@/models/export-file';
 import { samplePatient } from '@/models/sample/patient';
-
-export const TODAY = '2027-01-06';
-export const daysAgo = (count) => addDays(TODAY, -count);
 
 /** The app as a user meets it: by what is visible and what it is called. */
 export class App {
@@ -62,13 +61,14 @@ export class App {
     await this.tab('Journal');
     await this.tab('Calendar');
     await this.press(new RegExp(`^${label},`));
+    await this.sees('Last night’s sleep');
     await this.choose(`Pain ${pain}`);
     await this.press('Save');
     await this.sees('Tap a day to fill it in');
   }
 
-  /** Presses a button, and returns the HTML that the print dialog was opened on. */
-  async printed(button = 'Create PDF') {
+  /** Creates the PDF, and returns the HTML that the print dialog was opened on. */
+  async printed(create = () => this.press('Create PDF')) {
     await this.page.evaluate(() => {
       window.printedHtml = new Promise((resolve) =>
         document.addEventListener(
@@ -80,7 +80,7 @@ export class App {
         ),
       );
     });
-    await this.press(button);
+    await create();
     return this.page.evaluate(() => window.printedHtml);
   }
 }

@@ -62,10 +62,12 @@ export async function tourCore(app: App, look: Look) {
   await app.tab('Journal');
   await look('journal');
   await visit(app, look, 'Add event', 'event');
-  for (const view of ['Calendar', 'Patterns', 'All']) {
+  for (const view of ['Calendar', 'Patterns']) {
     await app.tab(view);
     await look(view.toLowerCase());
   }
+  await app.choose('All');
+  await look('patterns-all');
   await app.tab('Walking');
   await app.sees('Recovery');
   await look('walking');

@@ -1,11 +1,37 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
+import { RADIUS, SPACE } from '@/constants/theme';
+import { themedStyles } from '@/hooks/theme/use-theme';
 import { idsOf } from '@/models/labels';
 
-import { Chip, ChipGroup } from './chip';
+import { Text } from './text';
+import { Touchable } from './touchable';
 
-const styles = StyleSheet.create({ segment: { flexGrow: 1, paddingHorizontal: 8 } });
+interface Props<Id extends string> {
+  label: string;
+  options: Record<Id, string>;
+  value: Id;
+  onChange(id: NoInfer<Id>): void;
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    padding: 3,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.sunken,
+  },
+  segment: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.sm,
+    borderRadius: RADIUS.pill,
+  },
+  on: { backgroundColor: colors.accent },
+}));
 
 /** Switches between views of the same thing. */
 export function Segments<Id extends string>({
@@ -13,24 +39,24 @@ export function Segments<Id extends string>({
   options,
   value,
   onChange,
-}: {
-  label: string;
-  options: Record<Id, string>;
-  value: Id;
-  onChange(id: NoInfer<Id>): void;
-}): ReactNode {
+}: Props<Id>): ReactNode {
+  const styles = useStyles();
   return (
-    <ChipGroup label={label} role="tablist">
+    <View role="tablist" aria-label={label} style={styles.track}>
       {idsOf(options).map((id) => (
-        <Chip
+        <Touchable
           key={id}
           role="tab"
-          text={options[id]}
+          label={options[id]}
           on={id === value}
           onPress={() => onChange(id)}
-          style={styles.segment}
-        />
+          style={[styles.segment, id === value && styles.on]}
+        >
+          <Text variant="strong" color={id === value ? 'onAccent' : 'text'}>
+            {options[id]}
+          </Text>
+        </Touchable>
       ))}
-    </ChipGroup>
+    </View>
   );
 }

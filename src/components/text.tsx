@@ -12,8 +12,6 @@ interface Props {
   variant?: Variant;
   color?: ColorName;
   style?: TextStyle | TextStyle[];
-  /** Only for text that can be read in full one tap away. */
-  lines?: number;
 }
 
 const HEADING_LEVELS: Partial<Record<Variant, number>> = { title: 1, bar: 1, heading: 2 };
@@ -29,6 +27,7 @@ const useVariants = themedStyles(({ appliedScale }) => {
         fontSize,
         lineHeight: Math.round(fontSize * 1.3),
         flexShrink: 1,
+        minWidth: 0,
       },
     ];
   });
@@ -43,19 +42,13 @@ const useColors = themedStyles(
     >,
 );
 
-export function Text({
-  children,
-  variant = 'body',
-  color = 'text',
-  style,
-  lines,
-}: Props): ReactNode {
+export function Text({ children, variant = 'body', color = 'text', style }: Props): ReactNode {
   const level = HEADING_LEVELS[variant];
   return (
     <NativeText
       style={[useVariants()[variant], useColors()[color], style]}
       maxFontSizeMultiplier={TYPE[variant].maxScale}
-      numberOfLines={lines}
+
       {...(level && { role: 'heading', 'aria-level': level })}
     >
       {children}

@@ -52,6 +52,7 @@ export const FONTS = { regular: 'Atkinson-Regular', bold: 'Atkinson-Bold' };
 
 export const TYPE = {
   title: { size: 30, bold: true, maxScale: 1.4 },
+  value: { size: 26, bold: true, maxScale: 1.6 },
   heading: { size: 20, bold: true, maxScale: 2 },
   // A pushed screen's title stays in view, so it must leave room for the content.
   bar: { size: 19, bold: true, maxScale: 1.25 },

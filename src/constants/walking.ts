@@ -45,7 +45,7 @@ export const STATUS_LABELS = {
 };
 
 export const SCORE_METHOD =
-  'The walking score compares the last 7 days with the personal baseline: 100, less 10 points for each standard deviation that the measures are worse, on average. One measure can change while the score stays high.';
+  'The walking score is 100, less 10 for each standard deviation by which the last 7 days are worse than baseline, averaged over the measures.';
 
 export const WALKING_ONLY = 'This is about walking data only. It does not mean that all is well.';
 export const CHECKED_ON_OPENING =

@@ -1,3 +1,6 @@
+const ESCALATE =
+  'Get emergency care now if it is getting worse quickly, affects both legs, or comes with bladder or bowel trouble, or if you have a neck problem and new trouble walking.';
+
 /** Most urgent first. */
 export const URGENCIES = {
   emergency: {
@@ -7,13 +10,11 @@ export const URGENCIES = {
   },
   today: {
     title: 'Call your care team today',
-    action:
-      'If you cannot reach them, use an urgent care service. Get emergency care now if it is getting worse quickly, affects both legs, or comes with bladder or bowel trouble.',
+    action: `If you cannot reach them, use an urgent care service. ${ESCALATE}`,
   },
   days: {
     title: 'Book a visit within days',
-    action:
-      'Tell your care team what has changed. Get emergency care now if it is getting worse quickly, affects both legs, or comes with bladder or bowel trouble.',
+    action: `Tell your care team what has changed. ${ESCALATE}`,
   },
 };
 

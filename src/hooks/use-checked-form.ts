@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 
-import { Problem } from '@/models/problem';
 import type { Action } from '@/models/progress';
 
 import { useAction } from './use-action';
@@ -27,15 +26,12 @@ export function useSubmit<Input extends FieldValues, Output>(
   form: CheckedForm<Input, Output>,
   save: (values: Output) => Promise<unknown>,
 ): Action {
-  return useAction(() =>
-    form.handleSubmit(
-      (values) => save(values as unknown as Output),
-      (errors) => {
-        const [first] = Object.values(errors);
-        throw new Problem(
-          `Not saved yet. ${typeof first?.message === 'string' ? first.message : 'Please check your answers.'}`,
-        );
-      },
-    )(),
+  const action = useAction(() =>
+    form.handleSubmit((values) => save(values as unknown as Output))(),
   );
+  const [invalid] = Object.values(form.formState.errors);
+  if (!invalid) return action;
+  const cause =
+    typeof invalid.message === 'string' ? invalid.message : 'Please check your answers.';
+  return { ...action, error: `Not saved yet. ${cause}` };
 }

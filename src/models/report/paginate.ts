@@ -24,9 +24,9 @@ function fitFront(
   type Fit = (typeof fits)[number];
   const heightOf = ({ section, heights, kept }: Fit): number =>
     sectionHeight(section, sum(heights.slice(0, kept)) + (kept < heights.length ? noteHeight : 0));
-  // In order of preference: the tail of a list, the tail of the warning signs, a section's first line.
+  // In order of preference: the tail of a list, the tail of an essential one, a section's first line.
   const stages = [
-    (fit: Fit) => fit.kept > 1 && !fit.section.urgent,
+    (fit: Fit) => fit.kept > 1 && !fit.section.essential,
     (fit: Fit) => fit.kept > 1,
     (fit: Fit) => fit.kept === 1 && fit.section.blocks[0]?.kind === 'line',
   ];
@@ -38,6 +38,12 @@ function fitFront(
       if (!longest) break;
       longest.kept--;
     }
+  }
+  // The note takes a line too, so a section may have been cut for nothing.
+  for (const fit of fits) {
+    const { kept } = fit;
+    fit.kept = fit.heights.length;
+    if (sum(fits.map(heightOf)) > room) fit.kept = kept;
   }
   const shortened = ({ section, kept }: Fit): boolean => kept < section.blocks.length;
   return {

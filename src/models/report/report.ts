@@ -23,8 +23,10 @@ export type Block = Line | Table | { kind: 'chart'; chart: TimeChart };
 export interface Section {
   title: string;
   blocks: Block[];
-  /** Boxed, and the last to be shortened. */
+  /** Boxed. */
   urgent?: boolean;
+  /** Shortened for page one only when shortening the other lists is not enough. */
+  essential?: boolean;
 }
 
 /** A printed document, before it is cut into pages. The preview and the PDF both show this. */

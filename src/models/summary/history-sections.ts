@@ -68,7 +68,7 @@ export function complaintSection(
     history.pattern && lowerFirst(PAIN_PATTERNS[history.pattern]),
     history.onsetDate && since(history.onsetDate, today),
   ]);
-  const trend = painChange !== null && `Mean pain ${signed(painChange, 1)} on the period before.`;
+  const trend = painChange !== null && `Pain trend ${signed(painChange, 1)}.`;
   return section('Complaint', [
     line(joined([trend, !stored && 'History not filled in.'], ' '), `${text}.`),
   ]);

@@ -44,7 +44,8 @@ export function warningSection({ warningReports: reports }: SummaryData): Sectio
       ];
     }),
   );
-  if (ticked.length > 0) return { ...section('Warning signs', ticked), urgent: true };
+  if (ticked.length > 0)
+    return { ...section('Warning signs', ticked), urgent: true, essential: true };
   const checks = reports.filter(({ source }) => source === 'check');
   const last = checks.at(-1);
   const text = last

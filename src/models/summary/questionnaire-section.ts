@@ -33,8 +33,11 @@ export function questionnaireSection({ assessmentResults, period }: SummaryData)
       ),
     ];
   });
+  const last = lines.at(-1);
   return section(
     'Questionnaires',
-    lines.length > 0 ? [...lines, line(`${WORDING_NOTE}.`)] : [line('Not filled in.')],
+    last
+      ? [...lines.slice(0, -1), { ...last, text: `${last.text} ${WORDING_NOTE}.` }]
+      : [line('Not filled in.')],
   );
 }

@@ -28,6 +28,8 @@ import { otherMeasures, walkingPanels, walkingSection } from './walking-sections
 
 type IsOn = (id: SummarySection) => boolean;
 
+const essential = (whole: Section): Section => ({ ...whole, essential: true });
+
 /** Pain and walking on the same dates. Walking from before the period gets a chart of its own. */
 function charts(data: SummaryData, on: IsOn): { timeline: Section; earlierWalking: Section } {
   const { period, walkingPeriod } = data;
@@ -74,7 +76,7 @@ export function visitSummary(data: SummaryData, sections: readonly SummarySectio
     intro: joined(
       [
         `${formatPeriod(period)} (${counted(lengthOf(period), 'day')}).`,
-        on('walking') ? 'Patient-reported, with walking measured by phone.' : 'Patient-reported.',
+        on('walking') ? 'Patient-reported; walking measured by phone.' : 'Patient-reported.',
         surgery &&
           `Surgery ${formatDay(surgery.date)}, ${counted(daysBetween(surgery.date, today), 'day')} ago.`,
         period.to !== today && `Printed ${formatDay(today)}.`,
@@ -85,7 +87,7 @@ export function visitSummary(data: SummaryData, sections: readonly SummarySectio
       [
         thresholds && `* A change large enough to matter: ${thresholds}.`,
         on('walking') && SCORE_METHOD,
-        'This summary is not a diagnosis and does not replace professional medical advice.',
+        'Not a diagnosis; does not replace professional medical advice.',
       ],
       ' ',
     ),
@@ -93,11 +95,11 @@ export function visitSummary(data: SummaryData, sections: readonly SummarySectio
     front: [
       ...when('warningSigns', warningSection),
       ...when('history', () => complaintSection(data, on('journal') ? painChange(data) : null)),
-      ...when('journal', painSection, nerveSection),
+      ...when('journal', painSection, nerveSection).map(essential),
       ...when('questionnaires', questionnaireSection),
       ...when('walking', walkingSection),
       timeline,
-      ...when('medicines', safetySection),
+      ...when('medicines', safetySection).map(essential),
       ...when('questions', questionsSection),
     ],
     parts: [

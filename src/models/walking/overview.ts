@@ -78,7 +78,7 @@ export async function readOverview(tables: Tables, asOf: Day): Promise<WalkingOv
       ? {
           metric,
           lastDay,
-          status: (await tables.walkingScores.get({ day: lastDay }))?.status ?? 'noData',
+          status: (await tables.walkingScores.last({ to: lastDay }))?.status ?? 'noData',
         }
       : null;
 

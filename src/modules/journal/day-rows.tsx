@@ -30,10 +30,16 @@ export const DayRows = memo(function DayRows({
           detail={joined(
             [
               describeRegions(entry),
-              entry.sleep !== null && `Sleep ${entry.sleep} of 5`,
-              entry.note && 'Note',
+              joined(
+                [
+                  entry.sleep !== null && `Sleep ${entry.sleep} of 5`,
+                  entry.mood !== null && `Mood ${entry.mood} of 5`,
+                  entry.note && 'Note',
+                ],
+                ' · ',
+              ),
             ],
-            ' · ',
+            '\n',
           )}
           onPress={open}
         />

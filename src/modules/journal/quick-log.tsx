@@ -80,7 +80,8 @@ export function QuickLog(): ReactNode {
     setSaved(null);
     announce('Undone');
   });
-  const canUndo = saved !== null && JSON.stringify(saved.after) === JSON.stringify(entry);
+  // Any later change to the entry ends the offer, since undoing would drop that change too.
+  const canUndo = saved !== null && saved.after.updatedAt === entry?.updatedAt;
 
   return (
     <Card title="How is your pain today?">

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
 import { Card } from '@/components/card';
+import { ChooseOne } from '@/components/choices';
 import { Loaded } from '@/components/loaded';
 import { Screen } from '@/components/screen';
-import { Segments } from '@/components/segments';
 import { Text } from '@/components/text';
 import { MEASURES } from '@/constants/walking';
 import { useRecords } from '@/hooks/use-records';
@@ -58,7 +58,7 @@ export function MeasureScreen({
   const [range, setRange] = useState<ChartRange>('days90');
   return (
     <Screen title={MEASURES[metric].label}>
-      <Segments label="Period" options={CHART_RANGES} value={range} onChange={setRange} />
+      <ChooseOne bare label="Period" options={CHART_RANGES} value={range} onChange={setRange} />
       <Card>
         <Loaded from={useOverview()}>
           {(overview) => <MeasureOver metric={metric} range={range} overview={overview} />}

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Timeline } from '@/components/chart/timeline';
+import { Wrap } from '@/components/layout';
 import { Hint, Text } from '@/components/text';
 import { useProfile, useServices } from '@/hooks/contexts';
 import { measurePanel } from '@/models/charts/panels';
@@ -13,7 +14,6 @@ import type { Metric } from '@/models/walking/metrics';
 import { recentAverage, usualOf, type WalkingOverview } from '@/models/walking/overview';
 import type { GaitSample } from '@/models/walking/records';
 import { formatNumber, formatValue, type Units } from '@/models/walking/units';
-import { lowerFirst } from '@/models/words';
 
 interface Props {
   metric: Metric;
@@ -74,13 +74,21 @@ export function MeasureSummary({
   const norm = ageNorm(metric, ageOn(overview.asOf, profile), profile.sex);
   const week = recentAverage(samples, metric);
   const panel = measurePanel(metric, samples, { units, usual, norm });
-  const when = formatNearDay(latest.day, overview.asOf).replace(/^(Today|Yesterday)/, lowerFirst);
+  const when =
+    latest.partial && latest.day === overview.asOf
+      ? 'Today so far'
+      : formatNearDay(latest.day, overview.asOf);
   const progress = `${baselineOn(overview.asOf, metric, overview)?.daysUsed ?? 0} of ${baselineSize(metric).usable} ${metric === 'steadiness' ? 'readings' : 'days'}`;
   return (
     <>
+      <Wrap spread>
+        <Text variant="value">{formatValue(metric, latest.value, units)}</Text>
+        <Hint>{when}</Hint>
+      </Wrap>
       <Text>
-        <Text variant="figure">{formatValue(metric, latest.value, units)}</Text>
-        {`${latest.partial ? ' so far' : ''} ${when}. ${usual ? `Your usual is ${formatValue(metric, usual.mean, units)}.` : `Building baseline: ${progress}.`}`}
+        {usual
+          ? `Your usual is ${formatValue(metric, usual.mean, units)}.`
+          : `Building baseline: ${progress}.`}
       </Text>
       {panel.points.length > 0 && (
         <Timeline panelHeight={panelHeight} chart={{ period, panels: [panel], markers }} />

@@ -54,12 +54,6 @@ function RecoveryChart({ surgery, measures }: Recovering): ReactNode {
     title: `${MEASURES[metric].label}, % of before`,
     ink: 'accent' as const,
     joinDays: 7,
-    domain: [
-      0,
-      Math.max(...weeks.map(({ percent }) => percent)) > 120
-        ? 100 * Math.ceil(Math.max(...weeks.map(({ percent }) => percent)) / 100)
-        : 120,
-    ] as [number, number],
     points: weeks.map(({ day, percent }) => ({ day, value: percent })),
   }));
   return (

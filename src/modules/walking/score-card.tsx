@@ -39,7 +39,7 @@ export function ScoreCard({ overview }: { overview: WalkingOverview }): ReactNod
           )
         }
       </Loaded>
-      <Hint>{`${SCORE_METHOD} Under 80 is Watch and under 60 is Changed; a lasting change in one measure raises the status too.`}</Hint>
+      <Hint>{`${SCORE_METHOD} Under 80 is Watch and under 60 is Changed; a lasting change in one measure raises the status even while the score is high.`}</Hint>
     </Card>
   );
 }

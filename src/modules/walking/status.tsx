@@ -31,12 +31,20 @@ const ICONS: Record<Headline['status'], IconName> = {
 export function Status({
   headline: { status, label, reasons },
   overview,
+  brief,
 }: {
+  /** Only the first change in full. */
+  brief?: boolean;
   headline: Headline;
   overview: WalkingOverview;
 }): ReactNode {
   const color = status === 'watch' || status === 'changed' ? 'caution' : 'text';
   const score = status === 'building' ? null : (overview.score?.score ?? null);
+  const others =
+    (brief &&
+      overview.score?.changes.slice(1).map(({ metric }) => lowerFirst(MEASURES[metric].label))) ||
+    [];
+  const shown = others.length > 0 ? [`${reasons[0]} Also changed: ${others.join(', ')}.`] : reasons;
   const stopped = stoppedNotice(overview);
   return (
     <>
@@ -49,7 +57,7 @@ export function Status({
         </Inline>
         {score !== null && <Text color="muted">{`Score ${score} of 100`}</Text>}
       </Wrap>
-      {reasons.map((reason) => (
+      {shown.map((reason) => (
         <Text key={reason}>{reason}</Text>
       ))}
       {stopped ? (

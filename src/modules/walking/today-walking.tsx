@@ -36,7 +36,7 @@ export function TodayWalking(): ReactNode {
         return (
           <Card>
             <Row icon="walk" title="Your walking" onPress={open} flush />
-            <Status headline={headline} overview={overview} />
+            <Status headline={headline} overview={overview} brief />
             <ReadProblem />
           </Card>
         );

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
 
 import { Card } from '@/components/card';
+import { ChooseOne } from '@/components/choices';
 import { Later } from '@/components/later';
 import { Loaded } from '@/components/loaded';
-import { Segments } from '@/components/segments';
 import { Text } from '@/components/text';
 import { useToday } from '@/hooks/contexts';
 import { useRecords } from '@/hooks/use-records';
@@ -30,7 +30,7 @@ export function Patterns(): ReactNode {
 
   return (
     <>
-      <Segments label="Period" options={CHART_RANGES} value={range} onChange={setRange} />
+      <ChooseOne bare label="Period" options={CHART_RANGES} value={range} onChange={setRange} />
       <Loaded from={records}>
         {(shown) =>
           shown.entries.length === 0 ? (

@@ -7,7 +7,7 @@ import { Text } from '@/components/text';
 import { AFTER_SURGERY } from '@/constants/walking';
 import { useServices, useToday } from '@/hooks/contexts';
 import { useAction } from '@/hooks/use-action';
-import { addDays, formatNearDay } from '@/models/day';
+import { addDays } from '@/models/day';
 import type { CareEvent } from '@/models/events';
 import { isActive } from '@/models/walking/alerts';
 import type { Alert } from '@/models/walking/records';
@@ -36,7 +36,7 @@ export function AlertNotice({
   return (
     <Notice
       tone={isWorse ? 'caution' : 'info'}
-      title={`${alertTitle(alert)} · ${formatNearDay(alert.day, today)}`}
+      title={alertTitle(alert)}
       text={alertMessage(alert, locale.units, addDays(today, -1))}
     >
       {isWorse && isSoonAfterSurgery(alert.day, events) && <Text>{AFTER_SURGERY}</Text>}

@@ -12,7 +12,7 @@ import { useServices, useToday } from '@/hooks/contexts';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useRecords } from '@/hooks/use-records';
 import { alertMarkers, eventMarkers, measurePanel } from '@/models/charts/panels';
-import { addDays } from '@/models/day';
+import { addDays, formatDay } from '@/models/day';
 import type { ScreenProps } from '@/models/routes';
 import { baselineOn } from '@/models/walking/baseline';
 import { adviceFor } from '@/models/warning-signs';
@@ -56,7 +56,7 @@ export function AlertScreen({
           found ? (
             <>
               <AlertNotice alert={found.alert} events={found.events} />
-              <Card>
+              <Card title={formatDay(found.alert.day)}>
                 <Timeline chart={found.chart} />
               </Card>
               {found.alert.direction === 'worse' && !found.alert.withdrawn && (

@@ -1,0 +1,97 @@
+import { readFileSync } from 'node:fs';
+
+import {
+  drawOffscreen,
+  getSkiaExports,
+  makeOffscreenSurface,
+} from '@shopify/react-native-skia/lib/commonjs/headless';
+import { daysAgo, entryOf, TODAY } from '@test/records';
+
+import { LIGHT } from '@/constants/theme';
+import { layOutBars } from '@/models/charts/bar-chart';
+import { linePath } from '@/models/charts/drawing';
+import { painPanel } from '@/models/charts/panels';
+import { layOutTimeChart } from '@/models/charts/time-chart';
+import { lastDays } from '@/models/day';
+
+import { SkiaMarks } from './skia-marks';
+
+const FONT =
+  require.resolve('@expo-google-fonts/atkinson-hyperlegible-next/400Regular/AtkinsonHyperlegibleNext_400Regular.ttf');
+const FRAME = { width: 300, labelSize: 13 };
+
+/** Paints with real Skia, and returns a way to ask which columns and rows hold an ink. */
+async function paint({ width, height, labelSize, marks }) {
+  const { Skia } = getSkiaExports();
+  const font = Skia.Font(
+    Skia.Typeface.MakeFreeTypeFaceFromData(Skia.Data.fromBytes(readFileSync(FONT))),
+    labelSize,
+  );
+  const image = await drawOffscreen(
+    makeOffscreenSurface(width, height),
+    <SkiaMarks marks={marks} palette={LIGHT} font={font} />,
+  );
+  const pixels = image.readPixels();
+  return (ink) => {
+    const wanted = LIGHT[ink].match(/\w\w/g).map((hex) => parseInt(hex, 16));
+    const found = { xs: new Set(), ys: new Set() };
+    for (let at = 0; at < pixels.length; at += 4) {
+      if (
+        pixels[at + 3] < 128 ||
+        wanted.some((channel, index) => Math.abs(pixels[at + index] - channel) > 8)
+      )
+        continue;
+      found.xs.add((at / 4) % width);
+      found.ys.add(Math.floor(at / 4 / width));
+    }
+    return { xs: [...found.xs].sort((a, b) => a - b), ys: [...found.ys].sort((a, b) => a - b) };
+  };
+}
+
+const runs = (values) => values.filter((value, index) => value !== values[index - 1] + 1).length;
+
+test('pain is painted at its height, a real 0 included, with nothing across a gap', async () => {
+  const entries = [entryOf(daysAgo(6), 10), entryOf(daysAgo(5), 10), entryOf(TODAY, 0)];
+  const { xs, ys } = (
+    await paint(
+      layOutTimeChart(
+        { period: lastDays(7, TODAY), panels: [painPanel(entries)], markers: [] },
+        FRAME,
+        100,
+      ),
+    )
+  )('pain');
+  expect([runs(xs), runs(ys)]).toEqual([2, 2]);
+  expect(Math.abs(ys.at(-1) - ys[0] - 104)).toBeLessThanOrEqual(2);
+});
+
+test('a bar is as long as its value', async () => {
+  const where = await paint(
+    layOutBars({ bars: [{ label: 'Neck', value: 4 }], max: 10, ink: 'accent' }, FRAME),
+  );
+  expect([where('accent').xs.length, where('sunken').xs.length]).toEqual([120, 180]);
+  expect(where('text').xs.length).toBeGreaterThan(15);
+});
+
+test.each([
+  ['start', 150, 190],
+  ['middle', 130, 170],
+  ['end', 110, 150],
+])('a label aligned to its %s', async (align, from, to) => {
+  const { xs } = (
+    await paint({
+      ...FRAME,
+      height: 30,
+      marks: [{ kind: 'label', text: '26 Dec', x: 150, y: 20, align, ink: 'text' }],
+    })
+  )('text');
+  expect(Math.abs(xs[0] - from)).toBeLessThanOrEqual(4);
+  expect(Math.abs(xs.at(-1) - to)).toBeLessThanOrEqual(4);
+});
+
+test('a dashed line has gaps', async () => {
+  const marks = [
+    { kind: 'stroke', path: linePath(0, 10, 100, 10), ink: 'accent', width: 2, dash: [6, 4] },
+  ];
+  expect(runs((await paint({ ...FRAME, height: 20, marks }))('accent').xs)).toBe(10);
+});

@@ -1,0 +1,41 @@
+import { SEEDED } from '@test/properties';
+import fc from 'fast-check';
+
+import { addDays, daysBetween, formatNearDay, localDay, localInstant } from './day';
+import { monthOf, weeksOf } from './journal/calendar';
+
+test.each([
+  'UTC',
+  'America/Santiago',
+  'America/Los_Angeles',
+  'Asia/Kathmandu',
+  'Pacific/Kiritimati',
+])('days are calendar dates in %s', (zone) => {
+  global.setTimeZone(zone);
+  fc.assert(
+    fc.property(
+      fc.integer({ min: 0, max: 4000 }),
+      fc.constantFrom('00:00', '02:30', '23:59'),
+      (count, time) => {
+        const day = addDays('2020-01-01', count);
+        expect(daysBetween('2020-01-01', day)).toBe(count);
+        expect(localDay(localInstant(day, time))).toBe(day);
+      },
+    ),
+    { ...SEEDED, numRuns: 500 },
+  );
+});
+
+test('near days have names, and other years say so', () => {
+  expect(
+    ['2027-01-02', '2027-01-01', '2026-12-31', '2027-01-03'].map((day) =>
+      formatNearDay(day, '2027-01-02'),
+    ),
+  ).toEqual(['Today, 2 Jan', 'Yesterday, 1 Jan', 'Thu, 31 Dec 2026', 'Sun, 3 Jan']);
+});
+
+test('a month is laid out from the locale’s first weekday', () => {
+  const february = monthOf('2028-02-10');
+  expect(february).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+  expect([0, 1].map((first) => weeksOf(february, first)[0].indexOf('2028-02-01'))).toEqual([2, 1]);
+});

@@ -1,0 +1,51 @@
+import { daysAgo, entryOf, TODAY } from '@test/records';
+
+import { lastDays } from '../day';
+import { countChips } from './chips';
+import {
+  daysLogged,
+  nerveTally,
+  painAverage,
+  painByRegion,
+  scaleAverage,
+  spineAgainstLimb,
+} from './statistics';
+
+const means = (averages) =>
+  Object.fromEntries(averages.map(({ region, mean, count }) => [region, [mean, count]]));
+
+test('gaps: skipped days are not zeros', () => {
+  const entries = [entryOf(daysAgo(6), 8), entryOf(TODAY, 8)];
+  expect(painAverage(entries).mean).toBe(8);
+  expect(daysLogged(entries.length, lastDays(7, TODAY))).toBe('2 of 7 days');
+  expect([painAverage([]), scaleAverage(entries, 'sleep')]).toEqual([null, null]);
+});
+
+test('the region chart may borrow the day’s pain; spine against limb never does', () => {
+  const both = ['lowerBack', 'rightLeg'];
+  const entries = [
+    entryOf(daysAgo(2), 8, { regions: both, regionPain: { lowerBack: 0, rightLeg: 8 } }),
+    entryOf(daysAgo(1), 6, { regions: both }),
+    entryOf(TODAY, 3, { regions: ['lowerBack'] }),
+  ];
+  expect(means(painByRegion(entries))).toEqual({ rightLeg: [7, 2], lowerBack: [3, 3] });
+  expect(means(spineAgainstLimb(entries))).toEqual({ lowerBack: [1.5, 2], rightLeg: [8, 1] });
+});
+
+test('spellings of a chip count as one', () => {
+  expect(
+    countChips([['Long  drive'], ['long drive ', 'Café'], ['Cafe\u0301'], ['LONG DRIVE']]).map(
+      ({ count }) => count,
+    ),
+  ).toEqual([3, 2]);
+});
+
+test('“none of these” is an answer; silence is not', () => {
+  const entries = [null, [], ['numbness']].map((nerveSymptoms, index) =>
+    entryOf(daysAgo(2 - index), 4, { nerveSymptoms }),
+  );
+  expect(nerveTally(entries)).toEqual({
+    answered: 2,
+    answers: [{ label: 'Numbness', days: 1, last: TODAY }],
+  });
+});

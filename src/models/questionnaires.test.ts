@@ -1,0 +1,74 @@
+import { bandLabel, compareScores, needsBladderQuestion, scoreAnswers } from './questionnaires';
+
+/** Ten items of which `answered` add up to `sum`. */
+const spread = (sum, answered) =>
+  Array.from({ length: 10 }, (_, item) =>
+    item < answered ? Math.floor((sum + item) / answered) : null,
+  );
+
+test.each([
+  ['odi', 10, 10, 20, 'minimal'],
+  ['odi', 11, 10, 22, 'moderate'],
+  ['odi', 16, 9, 36, 'moderate'],
+  ['odi', 23, 8, 58, 'severe'],
+  ['odi', 31, 10, 62, 'crippled'],
+  ['odi', 41, 10, 82, 'bed-bound'],
+  ['ndi', 4, 9, 9, 'none'],
+  ['ndi', 4, 8, 10, 'mild'],
+  ['ndi', 13, 9, 29, 'mild'],
+  ['ndi', 21, 10, 42, 'moderate'],
+  ['ndi', 22, 9, 49, 'moderate'],
+  ['ndi', 31, 9, 69, 'severe'],
+  ['ndi', 28, 8, 70, 'complete'],
+])('%s %d over %d answers is %d, %s', (type, sum, answered, score, band) => {
+  expect(scoreAnswers(type, spread(sum, answered))).toEqual({ score, band });
+});
+
+test.each([
+  [[5, 7, 3, 3], 18, 'No impairment reported'],
+  [[4, 6, 2, 3], 15, 'Mild'],
+  [[4, 5, 2, 3], 14, 'Moderate'],
+  [[3, 4, 2, 3], 12, 'Moderate'],
+  [[3, 4, 2, 2], 11, 'Severe'],
+])('mJOA %j is %d, %s', (answers, score, label) => {
+  expect(scoreAnswers('mjoa', answers).score).toBe(score);
+  expect(bandLabel({ type: 'mjoa', score })).toBe(label);
+});
+
+test('too few answers, or impossible ones, give no score', () => {
+  expect([
+    scoreAnswers('odi', spread(14, 7)),
+    scoreAnswers('mjoa', [5, 7, 3, null]),
+    scoreAnswers('mjoa', [6, 7, 3, 3]),
+  ]).toEqual([null, null, null]);
+});
+
+test('the top ODI bands are shown in kinder words', () => {
+  expect([62, 82].map((score) => bandLabel({ type: 'odi', score }))).toEqual([
+    'Very severe (61–80%)',
+    'Extremely severe (81–100%)',
+  ]);
+});
+
+test.each([
+  ['odi', 40, 30, '−10, better', true],
+  ['ndi', 40, 49, '+9, worse', false],
+  ['mjoa', 15, 14, '−1, worse', true],
+  ['mjoa', 14, 15, '+1, better', false],
+  ['mjoa', 12, 10, '−2, worse', true],
+  ['mjoa', 11, 13, '+2, better', false],
+])('%s from %d to %d', (type, before, now, text, matters) => {
+  expect(compareScores({ type, score: before }, { type, score: now })).toEqual({ text, matters });
+});
+
+test('the bladder question follows a low answer or a lower one', () => {
+  const asks = (bladder, before) =>
+    needsBladderQuestion('mjoa', [5, 7, 3, bladder], before && { answers: [5, 7, 3, before] });
+  expect([asks(1, null), asks(0, 0), asks(2, 3), asks(2, 2), asks(2, null)]).toEqual([
+    true,
+    true,
+    true,
+    false,
+    false,
+  ]);
+});

@@ -1,0 +1,82 @@
+import { damaged, SEEDED } from '@test/properties';
+import fc from 'fast-check';
+
+import { Problem } from '../problem';
+import { readDailyTable } from './daily-table';
+import { isPossible } from './metrics';
+
+const CLEAN = 'day,speed,steps\n2026-03-01,1.25,6500\n2026-03-02,,5500\n2026-03-04,0.9,\n';
+
+function read(text) {
+  const { period, readings } = readDailyTable(text);
+  return {
+    period,
+    values: readings.map(({ day, metric, value }) => `${day} ${metric} ${value}`).sort(),
+  };
+}
+
+test('empty cells and absent rows are missing', () => {
+  expect(read(CLEAN)).toEqual({
+    period: { from: '2026-03-01', to: '2026-03-04' },
+    values: [
+      '2026-03-01 speed 1.25',
+      '2026-03-01 steps 6500',
+      '2026-03-02 steps 5500',
+      '2026-03-04 speed 0.9',
+    ],
+  });
+});
+
+test.each(
+  Object.entries({
+    'semicolons and decimal commas': CLEAN.replaceAll(',', ';').replaceAll('.', ','),
+    tabs: CLEAN.replaceAll(',', '\t'),
+    'a BOM and CRLF': `\ufeff${CLEAN.replaceAll('\n', '\r\n')}`,
+    'letter case, spaces and units': CLEAN.replace('day,speed,steps', ' Day , SPEED (m/s) ,Steps'),
+    'column and row order':
+      'steps,day,speed\n,2026-03-04,0.9\n6500,2026-03-01,1.25\n5500,2026-03-02,',
+    'empty rows': `\n,,\n${CLEAN.replaceAll('\n', '\n,,\n\n')}`,
+    'a title': `My speed, steps and more; by day\n\n${CLEAN.replaceAll(',', ';')}`,
+    'grouped thousands': CLEAN.replace('6500', '"6,500"').replace('5500', '5.500'),
+    'a column of notes':
+      'day,note,speed,steps\n2026-03-01,"a, b\nc",1.25,6500\n2026-03-02,,NA,5500\n2026-03-04,x,0.9,0',
+  }),
+)('%s read like the clean file', (_, text) => {
+  expect(read(text)).toEqual(read(CLEAN));
+});
+
+test.each([
+  [CLEAN.replace('2026-03-02', '02/03/2026'), /^Row 3: the day “02\/03\/2026” is ambiguous/],
+  [CLEAN.replace('2026-03-02', '2026-02-30'), /^Row 3: .*is not a date/],
+  [`Title\n${CLEAN.replace('03-04', '03-01')}`, /^Row 5: 2026-03-01 is repeated from row 3/],
+  [CLEAN.replace('0.9', 'slow'), /^Row 4: speed “slow” is not a number/],
+  [CLEAN.replace('1.25', '1,25'), /^Row 2: there are more cells than headings/],
+  [CLEAN.replace('0.9', '"0.9'), /^Row 4: a quotation mark/],
+  ['day,speed,Speed\n2026-03-01,1,2', /^Row 1: there are two columns for speed/],
+  ['day,speed\n', /no days/],
+  ['', /No header row/],
+])('a bad table is refused with its row and cause: %#', (text, message) => {
+  expect(() => readDailyTable(text)).toThrow(message);
+});
+
+test('the app refuses future days', () => {
+  expect(() => readDailyTable(CLEAN, '2026-03-03')).toThrow('Row 4: 2026-03-04 is in the future.');
+});
+
+test('broken input gives a clear error or possible values on real days', () => {
+  fc.assert(
+    fc.property(damaged(CLEAN, ['"', ',', ';', '\n', '\r', '-', '1e999', 'day']), (text) => {
+      let table;
+      try {
+        table = readDailyTable(text);
+      } catch (error) {
+        return error instanceof Problem;
+      }
+      return table.readings.every(
+        ({ metric, day, value }) =>
+          isPossible(metric, value) && new Date(day).toISOString().startsWith(day),
+      );
+    }),
+    { ...SEEDED, numRuns: 2000 },
+  );
+});

@@ -1,0 +1,140 @@
+import { readFileSync } from 'node:fs';
+
+import { daysAgo, entryOf, everyKindOfRecord, TODAY } from '@test/records';
+import { servicesWith, watchedDriver } from '@test/services';
+
+import { readExport } from '@/models/export-file';
+import { readRecords } from '@/models/store';
+
+import { openSqlJs, sqlJsDriver } from '../../../scripts/sqljs-driver';
+import { MIGRATIONS } from './migrations';
+import { openStore } from './open-store';
+
+const column = (database, sql) => database.exec(sql)[0].values.flat();
+
+test('every table but the restore copy is exported, with every column, and the test data fills each', async () => {
+  const { database, all } = await servicesWith(everyKindOfRecord());
+  const records = await all();
+  const tables = column(
+    database,
+    `SELECT name FROM sqlite_master WHERE type = 'table' AND name != 'restoreCopy'`,
+  );
+  expect(Object.keys(records).sort()).toEqual(tables.sort());
+  for (const table of tables) {
+    const [record] = [records[table]].flat();
+    expect(Object.keys(record).sort()).toEqual(
+      column(
+        database,
+        `SELECT name FROM pragma_table_info('${table}') WHERE name != 'slot'`,
+      ).sort(),
+    );
+  }
+});
+
+describe('version 1, as released', () => {
+  const json = JSON.parse(readFileSync('test/fixtures/version-1/export.json', 'utf8'));
+  const { format: _format, version: _version, exportedAt: _at, sample: _sample, ...records } = json;
+
+  test('the database opens whole', async () => {
+    const store = await openStore(
+      sqlJsDriver(await openSqlJs(readFileSync('test/fixtures/version-1/spine.db'))),
+    );
+    expect(await store.transaction(readRecords)).toMatchObject(records);
+  });
+
+  test('the export opens whole', async () => {
+    expect(
+      await (await servicesWith(readExport(JSON.stringify(json)).records)).all(),
+    ).toMatchObject(records);
+  });
+
+  test('a migrated database has the same schema as a new one', async () => {
+    const databases = [
+      await openSqlJs(readFileSync('test/fixtures/version-1/spine.db')),
+      await openSqlJs(),
+    ];
+    for (const database of databases) await openStore(sqlJsDriver(database));
+    const [migrated, fresh] = databases.map((database) =>
+      column(database, 'SELECT sql FROM sqlite_master ORDER BY name'),
+    );
+    expect(migrated).toEqual(fresh);
+  });
+});
+
+test('overlapping transactions take turns, and a failed one leaves no row', async () => {
+  const { store } = await servicesWith();
+  const results = await Promise.allSettled(
+    [1, 2, 3].map((days) =>
+      store.transaction(async (tables) => {
+        await tables.journalEntries.put(entryOf(daysAgo(days), days));
+        if (days === 2) throw new Error('Stop');
+      }),
+    ),
+  );
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+  expect((await store.journalEntries.list()).map(({ pain }) => pain)).toEqual([3, 1]);
+});
+
+test('an invalid record is refused before it reaches SQLite, and a damaged one is an error', async () => {
+  const { store, database } = await servicesWith();
+  await expect(
+    store.journalEntries.put([entryOf(daysAgo(1), 1), entryOf(TODAY, 11)]),
+  ).rejects.toThrow('could not be saved');
+  expect(await store.journalEntries.count()).toBe(0);
+  await store.journalEntries.put(entryOf(TODAY, 5));
+  database.exec(`UPDATE journalEntries SET regions = '["elbow"]'`);
+  await expect(store.journalEntries.list()).rejects.toThrow('damaged');
+});
+
+test('a really full database is named, and loses nothing', async () => {
+  const { store, database, all } = await servicesWith(everyKindOfRecord());
+  const before = await all();
+  database.exec('PRAGMA max_page_count = 1');
+  const entries = Array.from({ length: 300 }, (_, index) =>
+    entryOf(daysAgo(100 + index), 5, { note: 'x'.repeat(2000) }),
+  );
+  await expect(store.journalEntries.put(entries)).rejects.toThrow('storage is full');
+  expect(await all()).toEqual(before);
+});
+
+test('upgrade: a migration that fails at any statement leaves the old data whole', async () => {
+  const { database, all } = await servicesWith(everyKindOfRecord());
+  const before = await all();
+  const upgrade = [
+    ...MIGRATIONS,
+    'ALTER TABLE events ADD place TEXT; DELETE FROM medications',
+    'DELETE FROM imaging',
+  ];
+  for (const failing of [
+    'PRAGMA user_version',
+    'BEGIN',
+    ...upgrade.slice(-2),
+    `PRAGMA user_version = ${upgrade.length}`,
+    'COMMIT',
+  ]) {
+    const driver = watchedDriver(database);
+    driver.beforeSql = (sql) => {
+      if (sql === failing) throw new Error('disk I/O error');
+    };
+    await expect(openStore(driver, upgrade)).rejects.toThrow('left untouched');
+    expect([await all(), column(database, 'PRAGMA user_version')]).toEqual([
+      before,
+      [MIGRATIONS.length],
+    ]);
+  }
+  await openStore(sqlJsDriver(database), upgrade);
+  expect(await all()).toEqual({ ...before, medications: [], imaging: [] });
+});
+
+test('a file that is not a database is left untouched', async () => {
+  const bytes = Buffer.from('not a database '.repeat(100));
+  const database = await openSqlJs(bytes);
+  const driver = watchedDriver(database);
+  driver.beforeSql = jest.fn();
+  await expect(openStore(driver)).rejects.toThrow('cannot be read');
+  expect(
+    driver.beforeSql.mock.calls.filter(
+      ([sql]) => !/^PRAGMA (user_version$|secure_delete)|^(BEGIN|ROLLBACK)/.test(sql),
+    ),
+  ).toEqual([]);
+});

@@ -1,0 +1,46 @@
+import { noLock } from '@/models/absent-devices';
+import { localInstant } from '@/models/day';
+import { readRecords, replaceRecords } from '@/models/store';
+import { fixedHealthSource } from '@/models/walking/fixed-source';
+import { openStore } from '@/modules/storage/open-store';
+
+import { openSqlJs, sqlJsDriver } from '../scripts/sqljs-driver';
+import { recordsOf, TODAY } from './records';
+
+/** A driver whose statements a test can watch, or fail by throwing from `beforeSql`. */
+export function watchedDriver(database) {
+  const real = sqlJsDriver(database);
+  const driver = {
+    beforeSql: () => undefined,
+    exec: async (sql) => (driver.beforeSql(sql), real.exec(sql)),
+    query: async (sql, params) => (driver.beforeSql(sql, params), real.query(sql, params)),
+    close: real.close,
+  };
+  return driver;
+}
+
+/** Services on real SQLite with a fixed clock, for the work that has no React in it. */
+export async function servicesWith(
+  records = recordsOf({ settings: { reminderTime: null, readsHealth: true, lastExportAt: null } }),
+) {
+  const database = await openSqlJs();
+  const driver = watchedDriver(database);
+  const store = await openStore(driver);
+  await store.transaction((tables) => replaceRecords(tables, records));
+  let ids = 0;
+  const services = {
+    database,
+    driver,
+    store,
+    isSample: false,
+    today: TODAY,
+    now: () => localInstant(services.today, '12:00'),
+    newId: () => `id-${++ids}`,
+    health: fixedHealthSource([]),
+    notifier: { announceAlert: jest.fn(async () => undefined) },
+    lock: noLock,
+    files: { shareJson: jest.fn(async () => undefined) },
+    all: () => store.transaction(readRecords),
+  };
+  return services;
+}

@@ -1,0 +1,32 @@
+import { openSqlJs, sqlJsDriver } from '../../scripts/sqljs-driver';
+import { phone } from './phone';
+
+export const defaultDatabaseDirectory = '/documents/SQLite';
+
+/** The calls that the app's driver makes, on real SQLite. */
+export async function openDatabaseAsync(name: string): Promise<object> {
+  const uri = `file://${defaultDatabaseDirectory}/${name}`;
+  const database = (phone.files.has(uri) && phone.databases.get(uri)) || (await openSqlJs());
+  if (name !== ':memory:') {
+    phone.databases.set(uri, database);
+    for (const suffix of ['', '-journal']) phone.files.set(uri + suffix, '');
+  }
+  const driver = sqlJsDriver(database);
+  let open = true;
+  const check = (sql: string): void => {
+    if (!open) throw new Error('Access to closed resource');
+    phone.beforeSql(sql);
+  };
+  return {
+    execAsync: async (sql: string) => (check(sql), driver.exec(sql)),
+    prepareAsync: async (sql: string) => ({
+      async executeAsync(params: never[]) {
+        check(sql);
+        const rows = await driver.query(sql, params);
+        return { getAllAsync: async () => rows };
+      },
+      finalizeAsync: async () => undefined,
+    }),
+    closeAsync: async () => void (open = false),
+  };
+}

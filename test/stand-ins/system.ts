@@ -1,0 +1,11 @@
+import { phone } from './phone';
+
+export { randomUUID } from 'node:crypto';
+
+export const getLocales = (): object[] => [
+  { regionCode: phone.region, measurementSystem: phone.region === 'US' ? 'us' : 'uk' },
+];
+export const getCalendars = (): object[] => [{ firstWeekday: phone.region === 'US' ? 1 : 2 }];
+export const preventAutoHideAsync = async (): Promise<boolean> => true;
+export const hide = (): void => undefined;
+export const useFonts = (): [boolean, null] => [true, null];
