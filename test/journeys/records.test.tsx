@@ -38,7 +38,7 @@ test('check 10: Create PDF names the file, sets margins once, opens the share sh
   expect(content).toMatch(/Mean \d\.\d.*ODI 40%.*Physical therapy/s);
   expect(phone.printing.options[0]).toMatchObject({ width: 595, height: 842, textZoom: 100 });
   expect('margins' in phone.printing.options[0]).toBe(Platform.OS === 'ios');
-  expect(content).toContain(Platform.OS === 'ios' ? 'margin: 0pt' : 'margin: 36pt');
+  expect(content).toContain(Platform.OS === 'ios' ? 'margin: 0pt' : 'margin: 32pt');
   expect(cached()).toHaveLength(1);
   await restart();
   expect(cached()).toEqual([]);

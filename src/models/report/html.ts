@@ -60,7 +60,7 @@ function blockHtml(block: Block, paper: Paper): string {
       return `<table><thead><tr>${head.join('')}</tr></thead>${rows.join('')}</table>`;
     }
     case 'chart':
-      return `<figure>${paintSvg(printedChart(block.chart, paper), INKS, 'pt')}<figcaption>${text(chartKey(block.chart))}</figcaption></figure>`;
+      return `<figure>${paintSvg(printedChart(block, paper), INKS, 'pt')}<figcaption>${text(chartKey(block.chart))}</figcaption></figure>`;
   }
 }
 

@@ -1,9 +1,9 @@
 import type { Drawing } from '../charts/drawing';
 import { chartKey } from '../charts/panels';
-import { layOutTimeChart, type TimeChart } from '../charts/time-chart';
+import { layOutTimeChart } from '../charts/time-chart';
 import { wrapText } from '../text-width';
 import { contentSize, type Paper, PRINT } from './paper';
-import type { Block, Report, Section } from './report';
+import type { Block, Figure, Report, Section } from './report';
 
 /** Bold type is about this much wider. */
 const BOLD = 1.1;
@@ -15,8 +15,10 @@ function textHeight(text: string, width: number, weight = 1): number {
   return wrapText(text, PRINT.fontSize * weight, width).length * PRINT.lineHeight;
 }
 
-export function printedChart(chart: TimeChart, paper: Paper): Drawing {
-  const panelHeight = chart.panels.length < 3 ? PRINT.panelHeight * 1.4 : PRINT.panelHeight;
+export function printedChart(
+  { chart, panelHeight = PRINT.panelHeights[0]! }: Figure,
+  paper: Paper,
+): Drawing {
   return layOutTimeChart(
     chart,
     { width: contentSize(paper).textWidth, labelSize: PRINT.fontSize },
@@ -49,9 +51,7 @@ export function blockHeight(block: Block, paper: Paper): number {
     case 'chart': {
       const key = chartKey(block.chart);
       return (
-        printedChart(block.chart, paper).height +
-        (key ? textHeight(key, width) : 0) +
-        PRINT.blockGap
+        printedChart(block, paper).height + (key ? textHeight(key, width) : 0) + PRINT.blockGap
       );
     }
   }

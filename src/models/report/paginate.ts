@@ -1,5 +1,5 @@
 import { blockHeight, roomOnPages, sectionHeight } from './measure';
-import type { Paper } from './paper';
+import { type Paper, PRINT } from './paper';
 import { line, type Report, type Section } from './report';
 
 export type Page = Section[];
@@ -9,6 +9,41 @@ const continued = (section: Section): string =>
   section.title.endsWith('(continued)') ? section.title : `${section.title} (continued)`;
 const sum = (values: number[]): number => values.reduce((total, value) => total + value, 0);
 
+const heightOf = (section: Section, paper: Paper): number =>
+  sectionHeight(section, sum(section.blocks.map((block) => blockHeight(block, paper))));
+
+/** Charts are as tall as page one allows. */
+function fitCharts(sections: Section[], room: number, paper: Paper): Section[] {
+  const isChart = ({ blocks }: Section): boolean => blocks[0]?.kind === 'chart';
+  const spare =
+    room -
+    sum(sections.filter((section) => !isChart(section)).map((section) => heightOf(section, paper)));
+  return sections.map((section) => {
+    if (!isChart(section)) return section;
+    const sizes = PRINT.panelHeights.map((panelHeight) => ({
+      ...section,
+      blocks: section.blocks.map((block) => ({ ...block, panelHeight })),
+    }));
+    return sizes.find((sized) => heightOf(sized, paper) <= spare) ?? sizes.at(-1)!;
+  });
+}
+
+interface Fit {
+  section: Section;
+  heights: number[];
+  /** How many of its blocks stay on page one. */
+  kept: number;
+}
+
+/** What leaves page one, in this order, until the rest fits. Warning signs are the last list to go. */
+const GIVES_WAY: ((fit: Fit) => boolean)[] = [
+  ({ kept, section }) => kept > (section.core ?? 1),
+  ({ kept, section }) => kept === 1 && section.blocks[0]?.kind === 'chart',
+  ({ kept, section }) => kept > 1 && !section.urgent,
+  ({ kept }) => kept > 1,
+  ({ kept, section }) => kept === 1 && !section.urgent,
+];
+
 /** Shortens the longest lists until page one fits, and returns what was taken off. */
 function fitFront(
   sections: Section[],
@@ -16,43 +51,45 @@ function fitFront(
   paper: Paper,
 ): { page: Page; overflow: Section[] } {
   const noteHeight = blockHeight(CONTINUES, paper);
-  const fits = sections.map((section) => ({
+  const fits = fitCharts(sections, room, paper).map((section): Fit => ({
     section,
     heights: section.blocks.map((block) => blockHeight(block, paper)),
     kept: section.blocks.length,
   }));
-  type Fit = (typeof fits)[number];
-  const heightOf = ({ section, heights, kept }: Fit): number =>
-    sectionHeight(section, sum(heights.slice(0, kept)) + (kept < heights.length ? noteHeight : 0));
-  // In order of preference: the tail of a list, the tail of an essential one, a section's first line.
-  const stages = [
-    (fit: Fit) => fit.kept > 1 && !fit.section.essential,
-    (fit: Fit) => fit.kept > 1,
-    (fit: Fit) => fit.kept === 1 && fit.section.blocks[0]?.kind === 'line',
-  ];
-  const spare = ({ heights, kept }: Fit): number => sum(heights.slice(kept > 1 ? 1 : 0, kept));
+  const isCut = ({ heights, kept }: Fit): boolean => kept < heights.length;
+  const overflows = (): boolean =>
+    sum(
+      fits.map((fit) =>
+        sectionHeight(
+          fit.section,
+          sum(fit.heights.slice(0, fit.kept)) + (isCut(fit) ? noteHeight : 0),
+        ),
+      ),
+    ) > room;
+  const tail = ({ heights, kept, section }: Fit): number =>
+    sum(heights.slice(Math.min(kept - 1, section.core ?? 1), kept));
 
-  for (const canShorten of stages) {
-    while (sum(fits.map(heightOf)) > room) {
-      const [longest] = fits.filter(canShorten).sort((a, b) => spare(b) - spare(a));
+  for (const givesWay of GIVES_WAY) {
+    while (overflows()) {
+      const [longest] = fits.filter(givesWay).sort((a, b) => tail(b) - tail(a));
       if (!longest) break;
       longest.kept--;
     }
   }
-  // The note takes a line too, so a section may have been cut for nothing.
-  for (const fit of fits) {
-    const { kept } = fit;
-    fit.kept = fit.heights.length;
-    if (sum(fits.map(heightOf)) > room) fit.kept = kept;
+  // Moving something large may have left room to take smaller things back, from the top down.
+  for (const fit of fits.filter(isCut)) {
+    const least = fit.kept;
+    fit.kept = Math.min(fit.heights.length, least + Math.floor(room / PRINT.lineHeight));
+    while (fit.kept > least && overflows()) fit.kept--;
   }
-  const shortened = ({ section, kept }: Fit): boolean => kept < section.blocks.length;
+
   return {
     page: fits.map((fit) =>
-      shortened(fit)
+      isCut(fit)
         ? { ...fit.section, blocks: [...fit.section.blocks.slice(0, fit.kept), CONTINUES] }
         : fit.section,
     ),
-    overflow: fits.filter(shortened).map(({ section, kept }) => ({
+    overflow: fits.filter(isCut).map(({ section, kept }) => ({
       ...section,
       title: continued(section),
       blocks: section.blocks.slice(kept),

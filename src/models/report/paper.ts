@@ -1,6 +1,6 @@
 /** In points. */
 export const PAPER_SIZES = { a4: { width: 595, height: 842 }, letter: { width: 612, height: 792 } };
-export const PAGE_MARGIN = 36;
+export const PAGE_MARGIN = 32;
 
 export type Paper = keyof typeof PAPER_SIZES;
 
@@ -13,7 +13,8 @@ export const PRINT = {
   columnGap: 8,
   sectionPadding: 3.5,
   blockGap: 1.5,
-  panelHeight: 36,
+  /** A chart panel's height, tallest first. */
+  panelHeights: [52, 44, 36, 30, 24],
 };
 
 export function contentSize(paper: Paper): { width: number; height: number; textWidth: number } {

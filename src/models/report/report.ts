@@ -17,16 +17,23 @@ export interface Table {
   rows: string[][];
 }
 
+export interface Figure {
+  kind: 'chart';
+  chart: TimeChart;
+  /** Set where a page is short of room. */
+  panelHeight?: number;
+}
+
 /** Never split across pages. */
-export type Block = Line | Table | { kind: 'chart'; chart: TimeChart };
+export type Block = Line | Table | Figure;
 
 export interface Section {
   title: string;
   blocks: Block[];
   /** Boxed. */
   urgent?: boolean;
-  /** Shortened for page one only when shortening the other lists is not enough. */
-  essential?: boolean;
+  /** How many blocks stay on page one while anything else can give way. One unless given. */
+  core?: number;
 }
 
 /** A printed document, before it is cut into pages. The preview and the PDF both show this. */

@@ -45,7 +45,7 @@ export function warningSection({ warningReports: reports }: SummaryData): Sectio
     }),
   );
   if (ticked.length > 0)
-    return { ...section('Warning signs', ticked), urgent: true, essential: true };
+    return { ...section('Warning signs', ticked), urgent: true, core: ticked.length };
   const checks = reports.filter(({ source }) => source === 'check');
   const last = checks.at(-1);
   const text = last

@@ -28,7 +28,7 @@ import { otherMeasures, walkingPanels, walkingSection } from './walking-sections
 
 type IsOn = (id: SummarySection) => boolean;
 
-const essential = (whole: Section): Section => ({ ...whole, essential: true });
+const essential = (whole: Section): Section => ({ ...whole, core: whole.blocks.length });
 
 /** Pain and walking on the same dates. Walking from before the period gets a chart of its own. */
 function charts(data: SummaryData, on: IsOn): { timeline: Section; earlierWalking: Section } {

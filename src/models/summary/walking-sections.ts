@@ -9,16 +9,17 @@ import {
   formatDay,
   formatPeriod,
   isWithin,
+  lengthOf,
   type Period,
 } from '../day';
-import { daysLogged } from '../journal/statistics';
+
 import { type Block, type Line, line, type Section, section, type Table } from '../report/report';
 import { baselineOn, isUsable } from '../walking/baseline';
 import { isPercent, type Metric, METRICS } from '../walking/metrics';
 import { recentAverage, stoppedNotice, usualOf } from '../walking/overview';
 import type { Alert, BaselineReset } from '../walking/records';
 import { formatDifference, formatNumber, formatValue } from '../walking/units';
-import { counted, joined, lowerFirst } from '../words';
+import { counted, grouped, joined, lowerFirst } from '../words';
 import type { SummaryData } from './options';
 
 const MAIN: Metric[] = ['speed', 'steps'];
@@ -37,7 +38,7 @@ function measureTable(data: SummaryData, metrics: Metric[]): Table {
     const recent = recentAverage(data.samples, metric);
     const usual = usualOf(data.walking, metric);
     const baseline = usual ? value(metric, usual.mean) : 'Not set';
-    if (!recent) return [label, baseline, 'Not available', '', ''];
+    if (!recent) return [label, usual ? baseline : '', 'Not available', '', ''];
     const matters =
       usual &&
       metric === 'speed' &&
@@ -51,7 +52,7 @@ function measureTable(data: SummaryData, metrics: Metric[]): Table {
       baseline,
       latest,
       `${change}${matters ? '*' : ''}`,
-      daysLogged(daysWith(data, metric).length, data.walkingPeriod).replace(/ days?$/, ''),
+      grouped(daysWith(data, metric).length),
     ];
   });
   const changeShare = metrics.some(isPercent) ? 0.19 : 0.16;
@@ -61,9 +62,9 @@ function measureTable(data: SummaryData, metrics: Metric[]): Table {
     columns: [
       ['Measure', 0.19],
       ['Baseline', 0.15],
-      ['Last week with data', 0.52 - changeShare],
+      ['Last week with data', 0.5 - changeShare],
       ['Change', changeShare],
-      ['Days', 0.14],
+      [`Days of ${grouped(lengthOf(data.walkingPeriod))}`, 0.16],
     ],
   };
 }
@@ -146,16 +147,19 @@ export function walkingSection(data: SummaryData): Section {
     ...resets.map((reset) => ({ day: reset.day, block: resetLine(reset, data) })),
   ].sort((a, b) => daysBetween(a.day, b.day));
 
-  return section('Walking', [
+  const [newest, ...older] = dated.map(({ block }) => block);
+  const { blocks: core } = section('Walking', [
     measureTable(data, MAIN),
     stopped &&
       line('The patient is advised to contact a clinician if walking has become harder.', stopped),
     walkingPeriod !== period &&
       line(`No walking data in this period. These figures are for ${formatPeriod(walkingPeriod)}.`),
-    statusLine(data),
-    gapLine(data),
-    ...dated.map(({ block }) => block),
+    newest,
   ]);
+  return {
+    ...section('Walking', [...core, statusLine(data), gapLine(data), ...older]),
+    core: core.length,
+  };
 }
 
 export function walkingPanels({ samples, walking }: SummaryData): Panel[] {

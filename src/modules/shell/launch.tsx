@@ -1,5 +1,6 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { createDevices } from '@/modules/device';
 import { databases } from '@/modules/storage';
@@ -10,6 +11,8 @@ import { createSessions } from './sessions';
 /** Builds the real services once. The database starts opening before anything is drawn. */
 export function launch(): ComponentType {
   void preventAutoHideAsync();
+  // On by default on phones. In a browser, hidden tabs would otherwise still take the keyboard.
+  enableScreens();
   const sessions = createSessions(createDevices(), databases);
   return function Root() {
     return <App sessions={sessions} />;

@@ -37,6 +37,6 @@ export async function migrate(driver: Driver, migrations: string[]): Promise<voi
       await driver.exec(`PRAGMA user_version = ${migrations.length}`);
     });
   } catch (error) {
-    throw storageProblem(error, 'Your records could not be opened. They have been left untouched.');
+    throw storageProblem(error, 'opening');
   }
 }

@@ -1,7 +1,7 @@
 import type { Store, TableName } from '@/models/store';
 
 import type { Driver } from './driver';
-import { READ_FAILED, storageProblem, WRITE_FAILED } from './failures';
+import { type Activity, storageProblem } from './failures';
 import { atomically, migrate } from './migrate';
 import { MIGRATIONS } from './migrations';
 import type { Access, Statement } from './repository';
@@ -17,9 +17,9 @@ export async function openStore(driver: Driver, migrations = MIGRATIONS): Promis
   const listeners = new Set<(tables: ReadonlySet<TableName>) => void>();
   let queue: Promise<unknown> = Promise.resolve();
 
-  function inTurn<Result>(work: () => Promise<Result>, failure: string): Promise<Result> {
+  function inTurn<Result>(work: () => Promise<Result>, activity: Activity): Promise<Result> {
     const result = queue.then(work).catch((error: unknown) => {
-      throw storageProblem(error, failure);
+      throw storageProblem(error, activity);
     });
     queue = result.catch(() => undefined);
     return result;
@@ -42,7 +42,7 @@ export async function openStore(driver: Driver, migrations = MIGRATIONS): Promis
     };
     const result = await inTurn(
       () => (inTransaction ? atomically(driver, () => work(direct)) : work(direct)),
-      WRITE_FAILED,
+      'writing',
     );
     if (written.size > 0) listeners.forEach((listener) => listener(written));
     return result;
@@ -50,7 +50,7 @@ export async function openStore(driver: Driver, migrations = MIGRATIONS): Promis
 
   return {
     ...tablesOver({
-      read: (...statement: Statement) => inTurn(() => driver.query(...statement), READ_FAILED),
+      read: (...statement: Statement) => inTurn(() => driver.query(...statement), 'reading'),
       // A lone statement is atomic already.
       write: (table, statements) =>
         writing((direct) => direct.write(table, statements), statements.length > 1),
@@ -60,6 +60,6 @@ export async function openStore(driver: Driver, migrations = MIGRATIONS): Promis
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    close: () => inTurn(() => driver.close(), WRITE_FAILED),
+    close: () => inTurn(() => driver.close(), 'writing'),
   };
 }
