@@ -19,5 +19,6 @@ module.exports = defineConfig([
     files: ['*.js', 'plugins/**', 'scripts/**', 'test/**'],
     languageOptions: { globals: globals.node },
   },
+  { files: ['scripts/bench/stopwatch.js'], languageOptions: { globals: globals.browser } },
   { files: ['**/*.test.*', 'test/**'], languageOptions: { globals: globals.jest } },
 ]);

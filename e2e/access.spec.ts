@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { AxeBuilder } from '@axe-core/playwright';
 
 import { expect, test } from './support/app';
 import { tourAsNewUser, tourCore, tourTheRest } from './support/tour';

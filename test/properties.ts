@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { daysOf, lastDays } from '@/models/day';
 import { seededRandom } from '@/models/sample/random';

@@ -1,15 +1,13 @@
+import { NERVE_SYMPTOMS } from './journal';
+import { SPINE_REGIONS } from './profile';
+
 export const HISTORY_SYMPTOMS = {
   backPain: 'Back pain',
   neckPain: 'Neck pain',
   legPain: 'Leg pain',
   armPain: 'Arm pain',
   stiffness: 'Stiffness',
-  numbness: 'Numbness',
-  tingling: 'Tingling',
-  weakness: 'Weakness',
-  clumsyHands: 'Clumsy hands',
-  unsteady: 'Unsteady',
-  fall: 'A fall',
+  ...NERVE_SYMPTOMS,
   bladder: 'Bladder or bowel trouble',
 };
 
@@ -48,9 +46,6 @@ export const IMAGING_TYPES = {
   other: 'Other',
 };
 export const IMAGING_REGIONS = {
-  lumbar: 'Lower back',
-  cervical: 'Neck',
-  thoracic: 'Mid back',
-  both: 'Lower back and neck',
+  ...SPINE_REGIONS,
   other: 'Elsewhere',
 };

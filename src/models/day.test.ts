@@ -1,5 +1,5 @@
 import { SEEDED } from '@test/properties';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addDays, daysBetween, formatNearDay, localDay, localInstant } from './day';
 import { monthOf, weeksOf } from './journal/calendar';

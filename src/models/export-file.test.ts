@@ -1,7 +1,7 @@
 import { damaged, SEEDED } from '@test/properties';
 import { everyKindOfRecord } from '@test/records';
 import { servicesWith } from '@test/services';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readExport, writeExport } from './export-file';
 import { Problem } from './problem';

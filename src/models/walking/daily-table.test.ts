@@ -1,5 +1,5 @@
 import { damaged, SEEDED } from '@test/properties';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { Problem } from '../problem';
 import { readDailyTable } from './daily-table';
@@ -37,6 +37,8 @@ test.each(
       'steps,day,speed\n,2026-03-04,0.9\n6500,2026-03-01,1.25\n5500,2026-03-02,',
     'empty rows': `\n,,\n${CLEAN.replaceAll('\n', '\n,,\n\n')}`,
     'a title': `My speed, steps and more; by day\n\n${CLEAN.replaceAll(',', ';')}`,
+    'month names': CLEAN.replace(/2026-03-0(\d)/g, '$1 Mar 2026'),
+    'units and a total': `${CLEAN.replace('\n', '\n,m/s,count\n')}Total,2.15,12000`,
     'grouped thousands': CLEAN.replace('6500', '"6,500"').replace('5500', '5.500'),
     'a column of notes':
       'day,note,speed,steps\n2026-03-01,"a, b\nc",1.25,6500\n2026-03-02,,NA,5500\n2026-03-04,x,0.9,0',
@@ -57,6 +59,16 @@ test.each([
   ['', /No header row/],
 ])('a bad table is refused with its row and cause: %#', (text, message) => {
   expect(() => readDailyTable(text)).toThrow(message);
+});
+
+test('a column that fits only one order of day and month is read in that order; a mixed one is refused', () => {
+  const days = (...cells) =>
+    readDailyTable(`day,speed\n${cells.map((cell) => `${cell},1`).join('\n')}`).readings.map(
+      ({ day }) => day,
+    );
+  expect(days('02.03.2026', '13.03.2026')).toEqual(['2026-03-02', '2026-03-13']);
+  expect(days('2/3/2026', '3/13/2026')).toEqual(['2026-02-03', '2026-03-13']);
+  expect(() => days('13/3/2026', '3/14/2026')).toThrow('Row 2: the day “13/3/2026” is ambiguous');
 });
 
 test('the app refuses future days', () => {

@@ -1,9 +1,9 @@
 import Papa from 'papaparse';
 
 import type { Day, Period } from '../day';
-import { dayField } from '../fields';
 import { Problem } from '../problem';
 import { isPossible, type Metric, METRICS, type Reading } from './metrics';
+import { dayReader, readNumber } from './table-cells';
 
 export interface DailyTable {
   /** From its first row to its last. */
@@ -15,13 +15,11 @@ const plain = (heading: string): string => heading.toLowerCase().replace(/\(.*\)
 const isDayHeading = (cell: string): boolean => ['day', 'date'].includes(plain(cell));
 const metricOf = (heading: string): Metric | undefined =>
   METRICS.find((metric) => plain(metric) === plain(heading));
-const quoted = (cell: string): string => `“${cell.length > 30 ? `${cell.slice(0, 30)}…` : cell}”`;
 
 const HEADER = new RegExp(
   `^(?=.*\\b(day|date)\\b)(?=.*\\b(${METRICS.map((metric) => metric.replace(/[A-Z]/, '.?$&')).join('|')})\\b).*[,;\\t|].*$`,
   'gim',
 );
-const MISSING = /^(|-|na|n\/a|nan|null)$/i;
 
 /** Rows from the header on. A title above it would mislead the delimiter detection. */
 function parseFromHeader(text: string): { rows: string[][]; headerRow: number } {
@@ -50,34 +48,20 @@ function parseFromHeader(text: string): { rows: string[][]; headerRow: number } 
   );
 }
 
-function readDay(cell: string): Day {
-  const [, year, month, date] =
-    /^(\d{4})[-/.](\d\d?)[-/.](\d\d?)(?:[T ]00:00(?::00)?)?$/.exec(cell) ?? [];
-  const day = `${year}-${month?.padStart(2, '0')}-${date?.padStart(2, '0')}`;
-  if (dayField.safeParse(day).success) return day;
-  if (cell === '') throw new Problem('the day is missing.');
-  const cause = /^\d\d?[-/.]\d\d?[-/.]\d+$/.test(cell)
-    ? 'is ambiguous: day or month could come first'
-    : 'is not a date';
-  throw new Problem(`the day ${quoted(cell)} ${cause}. Write it as YYYY-MM-DD.`);
-}
-
-function readNumber(cell: string, metric: Metric): number {
-  // Steps are whole, so "6,500" and "6.500" can only be thousands.
-  if (metric === 'steps' && /^[1-9]\d{0,2}([,.\s'’]\d{3})+$/.test(cell))
-    return Number(cell.replace(/\D/g, ''));
-  const text = cell.replace(',', '.').replace('−', '-');
-  if (!/^[+-]?(\d+\.?\d*|\.\d+)(e[+-]?\d+)?$/i.test(text))
-    throw new Problem(`${metric} ${quoted(cell)} is not a number.`);
-  return Number(text);
-}
-
 function readColumns(header: string[]): { dayColumn: number; columns: (Metric | undefined)[] } {
   const columns = header.map(metricOf);
   const names = header.map((cell, index) => (isDayHeading(cell) ? 'day' : columns[index]));
   const repeated = names.find((name, index) => name && names.indexOf(name) < index);
   if (repeated) throw new Problem(`there are two columns for ${repeated}.`);
   return { dayColumn: names.indexOf('day'), columns };
+}
+
+/** An empty row, a row of units or other words, or a spreadsheet's total. */
+function isAside(cells: string[], dayColumn: number): boolean {
+  return (
+    !cells.some((cell) => /\d/.test(cell)) ||
+    /^(total|sum|average|mean)$/i.test(cells[dayColumn] ?? '')
+  );
 }
 
 function atRow<Result>(row: number, read: () => Result): Result {
@@ -93,15 +77,16 @@ export function readDailyTable(text: string, today?: Day): DailyTable {
   const {
     rows: [header = [], ...rows],
     headerRow,
-  } = parseFromHeader(text);
+  } = parseFromHeader(text.normalize('NFKC'));
   const { dayColumn, columns } = atRow(headerRow, () => readColumns(header));
+  const readDay = dayReader(rows.map((cells) => cells[dayColumn]?.trim() ?? ''));
   const rowOfDay = new Map<Day, number>();
   const readings: Reading[] = [];
 
   rows.forEach((rawCells, index) => {
     const row = headerRow + 1 + index;
     const cells = rawCells.map((cell) => cell.trim());
-    if (cells.every((cell) => cell === '')) return;
+    if (isAside(cells, dayColumn)) return;
     atRow(row, () => {
       if (cells.slice(header.length).some(Boolean)) {
         throw new Problem(
@@ -113,10 +98,9 @@ export function readDailyTable(text: string, today?: Day): DailyTable {
       if (rowOfDay.has(day)) throw new Problem(`${day} is repeated from row ${rowOfDay.get(day)}.`);
       rowOfDay.set(day, row);
       columns.forEach((metric, column) => {
-        const cell = cells[column] ?? '';
-        if (!metric || MISSING.test(cell)) return;
-        const value = readNumber(cell, metric);
-        if (isPossible(metric, value)) readings.push({ metric, day, value });
+        if (!metric) return;
+        const value = readNumber(cells[column] ?? '', metric);
+        if (value !== null && isPossible(metric, value)) readings.push({ metric, day, value });
       });
     });
   });

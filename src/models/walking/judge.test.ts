@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import expected from '@test/fixtures/walking-cases/expected.json';
 import { SEEDED, walkingHistories } from '@test/properties';
 import { repeat } from '@test/records';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addDays, daysBetween } from '../day';
 import { judgeWalking } from './judge';

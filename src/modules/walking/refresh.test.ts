@@ -1,7 +1,7 @@
 import { SEEDED, walkingHistories } from '@test/properties';
 import { daysAgo, repeat, TODAY } from '@test/records';
 import { servicesWith } from '@test/services';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { addDays, daysOf } from '@/models/day';
 import { isActive } from '@/models/walking/alerts';
