@@ -118,3 +118,16 @@ for (const { name, colorScheme, width, height, textScale } of SETUPS) {
     }
   });
 }
+
+test('advice is scrolled into view, and a double tap does not take its sign back', async ({
+  app,
+}) => {
+  await app.onboard();
+  await app.press('Log today');
+  await app.press(/^Check for warning signs/);
+  const sign = app.control('checkbox', /urine or bowels/);
+  await sign.evaluate((element) => element.scrollIntoView({ block: 'end' }));
+  await sign.dblclick({ delay: 60 });
+  await expect(sign).toBeChecked();
+  await expect(app.page.getByRole('alert')).toBeInViewport({ ratio: 1 });
+});

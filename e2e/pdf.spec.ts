@@ -31,7 +31,7 @@ function stepsOnly() {
   const walking = reviewWalking(recordsOf({ gaitSamples }), {
     now: localInstant(TODAY),
     newId: () => `${++ids}`,
-    isHistory: true,
+    firstSeen: ['steps'],
   });
   return recordsOf({ gaitSamples, ...walking });
 }

@@ -46,7 +46,7 @@ test('a cut-off file changes nothing; a restore can be undone', async ({ app }) 
   await app.sees('1 journal entry (6 Jan 2027)');
   await app.press('Restore this file');
   await app.press('Undo the last restore');
-  await app.press('Undo');
+  await app.press('Bring back');
   await app.press('Back');
   const after = recordsIn(await exported(app));
   expect(after.journalEntries).toEqual(recordsIn(original).journalEntries);

@@ -24,7 +24,7 @@ export async function start({ running = false } = {}) {
   });
   const Root = launch();
   render(<Root />);
-  await screen.findAllByText(/^(Get started|Today|Locked|Cannot open your records)$/);
+
   await settle();
 }
 

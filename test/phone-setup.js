@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 
+import { openSqlJs } from '../scripts/sqljs-driver';
 import { resetPhone } from './stand-ins/phone';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -12,6 +13,9 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Loading SQLite takes real time, which the fake timers below would not wait for.
+beforeAll(() => openSqlJs());
 
 beforeEach(async () => {
   global.setTimeZone('Europe/London');

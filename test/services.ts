@@ -39,7 +39,7 @@ export async function servicesWith(
     health: fixedHealthSource([]),
     notifier: { announceAlert: jest.fn(async () => undefined) },
     lock: noLock,
-    files: { shareJson: jest.fn(async () => undefined) },
+    files: { shareJson: jest.fn(async () => 'saved') },
     all: () => store.transaction(readRecords),
   };
   return services;

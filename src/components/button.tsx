@@ -81,9 +81,19 @@ export function IconButton({
   icon,
   onPress,
   disabled,
-}: Pick<Props, 'label' | 'onPress' | 'disabled'> & { icon: IconName }): ReactNode {
+  repeatable,
+}: Pick<Props, 'label' | 'onPress' | 'disabled'> & {
+  icon: IconName;
+  repeatable?: boolean;
+}): ReactNode {
   return (
-    <Touchable label={label} onPress={onPress} disabled={disabled} style={useStyles().round}>
+    <Touchable
+      label={label}
+      onPress={onPress}
+      disabled={disabled}
+      repeatable={repeatable}
+      style={useStyles().round}
+    >
       <Icon name={icon} color="accent" size={26} />
     </Touchable>
   );

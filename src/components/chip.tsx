@@ -15,6 +15,7 @@ interface Props {
   role: 'checkbox' | 'radio' | 'tab' | 'switch';
   on: boolean;
   onPress(): void;
+  disabled?: boolean;
   style?: ViewStyle;
 }
 
@@ -43,13 +44,14 @@ const useStyles = themedStyles(({ colors }) => ({
 }));
 
 /** Keeps its size when chosen, so nothing moves under the finger. */
-export function Chip({ text, label = text, role, on, onPress, style }: Props): ReactNode {
+export function Chip({ text, label = text, role, on, onPress, disabled, style }: Props): ReactNode {
   const styles = useStyles();
   return (
     <Touchable
       label={label}
       role={role}
       on={on}
+      disabled={disabled}
       onPress={onPress}
       style={[styles.chip, on && styles.on, style]}
     >
@@ -59,7 +61,7 @@ export function Chip({ text, label = text, role, on, onPress, style }: Props): R
 }
 
 /** A full-width chip with a tick box, for long answers. */
-export function OptionRow({ text, role, on, onPress }: Props): ReactNode {
+export function OptionRow({ text, role, on, onPress, disabled }: Props): ReactNode {
   const styles = useStyles();
   const icon = role === 'radio' ? (on ? 'radioOn' : 'radioOff') : on ? 'boxOn' : 'boxOff';
   return (
@@ -67,6 +69,7 @@ export function OptionRow({ text, role, on, onPress }: Props): ReactNode {
       label={text}
       role={role}
       on={on}
+      disabled={disabled}
       onPress={onPress}
       style={[styles.chip, styles.row, on && styles.on]}
     >

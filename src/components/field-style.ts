@@ -1,7 +1,7 @@
 import { FONTS, RADIUS, SPACE, TYPE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme/use-theme';
 
-export const useFieldStyles = themedStyles(({ colors, appliedScale }) => ({
+export const useFieldStyles = themedStyles(({ colors, textScale }) => ({
   field: {
     minHeight: 48,
     paddingHorizontal: SPACE.md,
@@ -12,6 +12,6 @@ export const useFieldStyles = themedStyles(({ colors, appliedScale }) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
-  text: { color: colors.text, fontFamily: FONTS.regular, fontSize: TYPE.body.size * appliedScale },
-  tall: { minHeight: 110 * appliedScale, textAlignVertical: 'top' },
+  text: { color: colors.text, fontFamily: FONTS.regular, fontSize: TYPE.body.size * textScale },
+  tall: { minHeight: 110 * textScale, textAlignVertical: 'top' },
 }));

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 
 import { type Circumstances, signsOf, type Symptom } from '@/models/warning-signs';
 
@@ -23,15 +23,19 @@ export function NewOrWorseQuestion({
   onChange,
   circumstances,
 }: Props): ReactNode {
+  const [answered, setAnswered] = useState(false);
   return (
     <>
       <ChooseOne
         label={`${name}: is this new or getting worse?`}
         options={ANSWERS}
         value={value === undefined ? null : value ? 'yes' : 'no'}
-        onChange={(answer) => onChange(answer === 'yes')}
+        onChange={(answer) => {
+          setAnswered(true);
+          onChange(answer === 'yes');
+        }}
       />
-      <AdviceNotice signs={signsOf({ [symptom]: value }, circumstances)} />
+      <AdviceNotice answersTap={answered} signs={signsOf({ [symptom]: value }, circumstances)} />
     </>
   );
 }

@@ -10,6 +10,7 @@ import type { Loading } from '@/models/progress';
 import { IconButton } from './button';
 import { Fill, Wrap } from './layout';
 import { Loaded } from './loaded';
+import { RevealContext, useRevealing } from './reveal';
 import { Hint, Text } from './text';
 
 interface FrameProps {
@@ -94,17 +95,24 @@ export function Screen({
   ...frame
 }: FrameProps & { refresh?: { busy: boolean; run(): void } }): ReactNode {
   const styles = useStyles();
+  const { scrollRef, contentRef, reveal } = useRevealing();
   return (
     <Frame {...frame}>
       <ScrollView
         {...SCROLLING}
-        contentContainerStyle={[styles.content, !frame.top && styles.underBar]}
+        ref={scrollRef}
         refreshControl={
           refresh && <RefreshControl refreshing={refresh.busy} onRefresh={refresh.run} />
         }
       >
-        <LargeTitle {...frame} />
-        {children}
+        <View
+          ref={contentRef}
+          collapsable={false}
+          style={[styles.content, !frame.top && styles.underBar]}
+        >
+          <LargeTitle {...frame} />
+          <RevealContext value={reveal}>{children}</RevealContext>
+        </View>
       </ScrollView>
     </Frame>
   );

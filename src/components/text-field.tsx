@@ -46,6 +46,7 @@ export function TextField({
         onChangeText={onChange}
         onSubmitEditing={onSubmit}
         autoComplete="off"
+        allowFontScaling={false}
         style={[styles.field, styles.text, input.multiline && styles.tall]}
       />
       <Failure error={overLimit ? tooLong(limit) : null} />

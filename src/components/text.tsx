@@ -16,10 +16,10 @@ interface Props {
 
 const HEADING_LEVELS: Partial<Record<Variant, number>> = { title: 1, bar: 1, heading: 2 };
 
-const useVariants = themedStyles(({ appliedScale }) => {
+const useVariants = themedStyles(({ textScale }) => {
   const styles = idsOf(TYPE).map((variant) => {
     const { size, bold, maxScale } = TYPE[variant];
-    const fontSize = size * Math.min(appliedScale, maxScale);
+    const fontSize = size * Math.min(textScale, maxScale);
     return [
       variant,
       {
@@ -47,7 +47,8 @@ export function Text({ children, variant = 'body', color = 'text', style }: Prop
   return (
     <NativeText
       style={[useVariants()[variant], useColors()[color], style]}
-      maxFontSizeMultiplier={TYPE[variant].maxScale}
+      // Scaled above instead: Android would not cap the line height along with the size.
+      allowFontScaling={false}
 
       {...(level && { role: 'heading', 'aria-level': level })}
     >

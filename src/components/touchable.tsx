@@ -3,6 +3,7 @@ import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-nat
 
 import { TARGET } from '@/constants/theme';
 
+import { isSecondTap } from './second-tap';
 import { spaceKeyProps } from './space-key';
 
 interface Props {
@@ -15,6 +16,8 @@ interface Props {
   on?: boolean;
   expanded?: boolean;
   disabled?: boolean;
+  /** Otherwise a double tap counts once, so it neither undoes itself nor lands on the next screen. */
+  repeatable?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -33,6 +36,7 @@ export function Touchable({
   on,
   expanded,
   disabled,
+  repeatable,
   style,
 }: Props): ReactNode {
   return (
@@ -41,7 +45,7 @@ export function Touchable({
       aria-label={label}
       aria-expanded={expanded}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={(event) => (repeatable || !isSecondTap(event)) && onPress()}
       style={({ pressed }) => [
         styles.target,
         style,

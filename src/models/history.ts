@@ -25,6 +25,7 @@ import {
   typedChipField,
 } from './fields';
 import { withChip } from './journal/chips';
+import { onlyFor } from './labels';
 import { joined, lowerFirst } from './words';
 
 export const HISTORY_STEPS = 8;
@@ -42,7 +43,6 @@ export const historySchema = z.object({
     )
     .nullable(),
   symptoms: z.array(oneOf(HISTORY_SYMPTOMS)),
-  newOrWorse: z.partialRecord(oneOf(HISTORY_SYMPTOMS), z.boolean()),
   pattern: oneOf(PAIN_PATTERNS).nullable(),
   timeOfDay: z.array(oneOf(TIMES_OF_DAY)),
   radiation: oneOf(RADIATIONS).nullable(),
@@ -59,6 +59,7 @@ export const historySchema = z.object({
   earlierSurgery: answer,
   earlierSurgeryDetail: detail,
   goals: optionalText(TEXT_LIMITS.note),
+  answeredOn: dayField.nullable(),
   completedSteps: z.int().min(0).max(HISTORY_STEPS),
 });
 
@@ -67,7 +68,6 @@ export type History = z.infer<typeof historySchema>;
 export const EMPTY_HISTORY: History = {
   onsetDate: null,
   symptoms: [],
-  newOrWorse: {},
   pattern: null,
   timeOfDay: [],
   radiation: null,
@@ -84,6 +84,7 @@ export const EMPTY_HISTORY: History = {
   earlierSurgery: null,
   earlierSurgeryDetail: null,
   goals: null,
+  answeredOn: null,
   completedSteps: 0,
 };
 
@@ -106,6 +107,7 @@ export function historyFormSchema(today: Day): z.ZodType<History, HistoryForm> {
       ...history,
       worseWith: withChip(history.worseWith, typedTrigger),
       betterWith: withChip(history.betterWith, typedRelief),
+      treatmentResults: onlyFor(history.treatmentResults, history.priorTreatments),
       priorTreatments: withChip(history.priorTreatments, typedTreatment),
     }));
 }

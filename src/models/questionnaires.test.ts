@@ -1,4 +1,4 @@
-import { bandLabel, compareScores, needsBladderQuestion, scoreAnswers } from './questionnaires';
+import { bandLabel, compareScores, followUpFor, scoreAnswers } from './questionnaires';
 
 /** Ten items of which `answered` add up to `sum`. */
 const spread = (sum, answered) =>
@@ -63,7 +63,7 @@ test.each([
 
 test('the bladder question follows a low answer or a lower one', () => {
   const asks = (bladder, before) =>
-    needsBladderQuestion('mjoa', [5, 7, 3, bladder], before && { answers: [5, 7, 3, before] });
+    followUpFor('mjoa', 3, bladder, before === null ? null : { answers: [5, 7, 3, before] }).asked;
   expect([asks(1, null), asks(0, 0), asks(2, 3), asks(2, 2), asks(2, null)]).toEqual([
     true,
     true,

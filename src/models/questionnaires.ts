@@ -5,7 +5,7 @@ import { NDI } from '@/constants/questionnaires/ndi';
 import { ODI } from '@/constants/questionnaires/odi';
 
 import { dayField, idField, instantField, oneOf } from './fields';
-import type { WarningSign } from './warning-signs';
+import type { Symptom } from './warning-signs';
 import { signed } from './words';
 
 export interface Wording {
@@ -117,22 +117,21 @@ export function compareScores(
   };
 }
 
-const BLADDER_ITEM = 3;
-
-/** A low or lower bladder answer may be long-standing, so the patient is asked whether it is new. */
-export function needsBladderQuestion(
+/** An mJOA answer that may be long-standing or may be urgent, so the patient is asked whether it is new. */
+export function followUpFor(
   type: QuestionnaireType,
-  answers: Answers,
+  item: number,
+  points: number | null,
   last: Assessment | null,
-): boolean {
-  const bladder = answers[BLADDER_ITEM] ?? null;
-  return (
-    type === 'mjoa' &&
-    bladder !== null &&
-    (bladder <= 1 || bladder < (last?.answers[BLADDER_ITEM] ?? 0))
-  );
-}
-
-export function signsOfResult(now: Assessment, before: Assessment | undefined): WarningSign[] {
-  return now.type === 'mjoa' && before && now.score < before.score ? ['mjoaFall'] : [];
+): { symptom: Symptom; name: string; asked: boolean } | null {
+  if (type !== 'mjoa') return null;
+  const lower = points !== null && points < (last?.answers[item] ?? 0);
+  if (item === 1) return { symptom: 'unsteady', name: 'Trouble walking', asked: lower };
+  if (item === 3)
+    return {
+      symptom: 'bladder',
+      name: 'Trouble passing urine',
+      asked: lower || (points !== null && points <= 1),
+    };
+  return null;
 }

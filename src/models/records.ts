@@ -63,10 +63,19 @@ export const SINGLES = {
 };
 
 /** What a restore replaced, as export text. The one table that is not exported. */
-export const restoreCopySchema = (): z.ZodObject<{
-  savedAt: typeof instantField;
-  file: z.ZodString;
-}> => z.object({ savedAt: instantField, file: z.string() });
+export const RESTORE_COPIES = {
+  schema: (): z.ZodObject =>
+    z.object({ number: z.int(), savedAt: instantField, entries: z.int(), file: z.string() }),
+  key: ['number'],
+  order: ['number'],
+};
+
+export interface RestoreCopy {
+  number: number;
+  savedAt: string;
+  entries: number;
+  file: string;
+}
 
 export type CollectionName = keyof typeof COLLECTIONS;
 export type SingleName = keyof typeof SINGLES;
@@ -79,7 +88,6 @@ export type KeyOf<Name extends CollectionName> = Pick<
   (typeof COLLECTIONS)[Name]['key'][number] & keyof RecordOf<Name>
 >;
 export type SingleOf<Name extends SingleName> = z.infer<ReturnType<(typeof SINGLES)[Name]>>;
-export type RestoreCopy = z.infer<ReturnType<typeof restoreCopySchema>>;
 
 export type Records = { [Name in SingleName]: SingleOf<Name> | null } & {
   [Name in CollectionName]: RecordOf<Name>[];

@@ -44,7 +44,8 @@ export interface Printer {
 export interface Files {
   /** Null when the user cancels. A file over the limit is refused unread. */
   pickText(limitMb: number): Promise<string | null>;
-  shareJson(fileName: string, text: string): Promise<void>;
+  /** A share sheet ends the same way whether the file was saved or not. */
+  shareJson(fileName: string, text: string): Promise<'saved' | 'unknown'>;
   /** Removes the copies made for sharing or picking. */
   clearCache(): Promise<void>;
 }

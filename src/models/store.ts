@@ -48,7 +48,10 @@ export interface Single<Row> {
 export type Tables = { [Name in CollectionName]: Repository<RecordOf<Name>, KeyOf<Name>> } & {
   [Name in SingleName]: Single<SingleOf<Name>>;
 } & {
-  restoreCopy: Single<RestoreCopy>;
+  restoreCopies: Repository<RestoreCopy, { number: number }> & {
+    /** Newest first, without the large text. */
+    summaries(): Promise<Omit<RestoreCopy, 'file'>[]>;
+  };
   journalEntries: {
     /** How often each spelling was used, over the whole journal. */
     chipCounts(kind: 'triggers' | 'reliefs'): Promise<ChipCount[]>;

@@ -61,7 +61,9 @@ export function mayBeSign<Id extends string>(symptom: Id): symptom is Id & Sympt
 
 /** For signs that follow from other answers. With none there is no report: that is not "None of these". */
 export function fileReport({ warningReports }: Tables, report: WarningReport): Promise<void> {
-  return report.signs.length > 0 ? warningReports.put(report) : warningReports.remove(report);
+  return report.signs.length > 0
+    ? warningReports.put({ ...report, signs: [...new Set(report.signs)] })
+    : warningReports.remove(report);
 }
 
 export function describeSigns(signs: readonly WarningSign[]): string {

@@ -43,14 +43,16 @@ describe('history', () => {
     });
   });
 
-  test('new bladder trouble is an emergency, and is stored with its date', async () => {
+  test('new bladder trouble is an emergency, and is stored at once, and outlasts a later answer', async () => {
     await startWith();
     await more('My history');
     await tick('Bladder or bowel trouble');
     await choose('New or worse');
     expect(shows('Get emergency care now')).toBe(true);
-    await press('Save and continue');
-    await press('Save and continue');
+    await restart();
+    await more('My history');
+    await tick('Bladder or bowel trouble');
+    await choose('Same as before');
     expect((await stored()).warningReports).toEqual([
       { date: TODAY, source: 'history', signs: ['bladderBowel'] },
     ]);
@@ -103,6 +105,9 @@ test('mJOA: a lower bladder answer is asked about, a fall gets advice, and the r
   await press('See my score');
   expect(shows('16 of 18 · Mild')).toBe(true);
   expect(shows('Book a visit within days')).toBe(true);
+  expect((await stored()).warningReports).toEqual([
+    { date: TODAY, source: 'mjoa', signs: ['mjoaFall'] },
+  ]);
   await press('Share report');
   expect(phone.shared).toEqual([
     {
@@ -114,7 +119,14 @@ test('mJOA: a lower bladder answer is asked about, a fall gets advice, and the r
   ]);
   await press('Delete result, 6 Jan 2027');
   await press('Delete');
-  expect((await stored()).assessmentResults).toEqual([earlier]);
+  expect(await stored()).toMatchObject({ assessmentResults: [earlier], warningReports: [] });
+
+  await press('Take it again');
+  await choose('They work normally');
+  await press('Next');
+  await choose('I can move them, but cannot walk');
+  await choose('New or worse');
+  expect(shows('Get emergency care now')).toBe(true);
 });
 
 describe('exercises', () => {

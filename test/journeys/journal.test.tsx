@@ -36,7 +36,7 @@ test('check 1: a fresh install reaches an empty Today', async () => {
 test('one tap stores only the pain, and Undo brings back the earlier value', async () => {
   const before = entryOf(TODAY, 3, { note: 'Kept', sleep: 2 });
   await startWith({ journalEntries: [before] });
-  await choose('Pain 7');
+  await choose('Pain 8');
   await choose('Pain 7');
   expect((await stored()).journalEntries).toEqual([
     { ...before, pain: 7, updatedAt: expect.any(String) },
@@ -56,7 +56,7 @@ test('preset value: an untouched form saves nothing', async () => {
 test('the slider sets pain, including 0', async () => {
   await startWith();
   await press('Log today');
-  fireEvent(screen.getByLabelText('Pain slider, not answered'), 'slidingComplete', 0);
+  fireEvent(screen.getByLabelText('Pain slider, not answered'), 'valueChange', 0);
   await press('Save');
   expect(await pains()).toEqual([[TODAY, 0]]);
 });
@@ -197,8 +197,13 @@ test('“Same as last time” fills the chips and never the pain', async () => {
   const chips = { regions: ['leftLeg'], triggers: ['Sitting'], reliefs: ['Heat'] };
   await startWith({ journalEntries: [entryOf(daysAgo(3), 8, chips), entryOf(daysAgo(1), 2)] });
   await press('Log today');
+  await tick('Lower back');
   await press('Same as last time');
-  expect((await stored()).entryDrafts[0].form).toMatchObject({ ...chips, pain: null });
+  expect((await stored()).entryDrafts[0].form).toMatchObject({
+    ...chips,
+    regions: ['lowerBack', 'leftLeg'],
+    pain: null,
+  });
 });
 
 test('lost draft: it survives a killed app, and a later one-tap log wins for pain', async () => {
@@ -290,6 +295,20 @@ describe('warning signs', () => {
     expect(await reports()).toEqual([]);
   });
 
+  test('neither a double tap nor a stray “None of these” takes a sign back', async () => {
+    await startWith();
+    await press('Log today');
+    await press(/^Check for warning signs/);
+    for (const timestamp of [5000, 5200]) {
+      fireEvent.press(screen.getByRole('checkbox', { name: /urine or bowels/ }), {
+        nativeEvent: { pageX: 90, pageY: 300, timestamp },
+      });
+      await settle();
+    }
+    await tick('None of these');
+    expect(await reports()).toMatchObject([{ signs: ['bladderBowel'] }]);
+  });
+
   test('a nerve symptom gets advice only once it is new or worse', async () => {
     await startWith();
     await press('Log today');
@@ -319,4 +338,16 @@ test('a future visit is counted down; a future injection is refused', async () =
   await choose('Visit');
   await press('Save');
   expect(shows('Next visit in 21 days')).toBe(true);
+});
+
+test('the summary and the journal both point out an unsaved draft', async () => {
+  await startWith();
+  await press('Log today');
+  await choose('Pain 9');
+  await press('Back');
+  await press(/^Visit summary/);
+  expect(shows('Finish your unsaved entry')).toBe(true);
+  await press('Back');
+  await tab('Journal');
+  expect(shows('Finish your unsaved entry')).toBe(true);
 });

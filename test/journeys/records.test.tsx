@@ -61,6 +61,8 @@ test('check 12 and new phone: delete leaves nothing, and a restore brings every 
   });
   await more('Export and restore');
   await press('Export all data');
+  expect(shows('No export made yet')).toBe(true);
+  await press('Yes, it is saved');
   expect(shows('Last export made on 6 Jan 2027')).toBe(true);
   const before = await stored();
   expect(phone.notifications.scheduled.size).toBeGreaterThan(0);
@@ -123,6 +125,11 @@ test('Today mentions a backup once an entry is 30 days unexported', async () => 
   await restart();
   await press(/^Make a backup. 1 entry is not in any export/);
   await press('Export all data');
+  await press('Not yet');
+  await press('Back');
+  await press(/^Make a backup/);
+  await press('Export all data');
+  await press('Yes, it is saved');
   await press('Back');
   expect(shows('Make a backup')).toBe(false);
 });

@@ -18,6 +18,7 @@ export interface Notification {
 function newPhone() {
   return {
     region: 'GB',
+    timeZone: 'Europe/London',
     /** Health reads fail while it is. */
     screenLocked: false,
     health: {

@@ -5,7 +5,9 @@ export { randomUUID } from 'node:crypto';
 export const getLocales = (): object[] => [
   { regionCode: phone.region, measurementSystem: phone.region === 'US' ? 'us' : 'uk' },
 ];
-export const getCalendars = (): object[] => [{ firstWeekday: phone.region === 'US' ? 1 : 2 }];
+export const getCalendars = (): object[] => [
+  { firstWeekday: phone.region === 'US' ? 1 : 2, timeZone: phone.timeZone },
+];
 export const preventAutoHideAsync = async (): Promise<boolean> => true;
 export const hide = (): void => undefined;
 export const useFonts = (): [boolean, null] => [true, null];

@@ -1,6 +1,5 @@
 import { useWindowDimensions } from 'react-native';
 
-/** `applied` is the part that the app must apply itself: phones scale text on their own. */
-export function useTextScale(): { scale: number; applied: number } {
-  return { scale: useWindowDimensions().fontScale, applied: 1 };
+export function useTextScale(): number {
+  return useWindowDimensions().fontScale;
 }

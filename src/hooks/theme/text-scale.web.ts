@@ -7,5 +7,5 @@ export const useTextScale: typeof OnPhones = () => {
   const [scale] = useState(
     () => parseFloat(getComputedStyle(document.documentElement).fontSize) / 16,
   );
-  return { scale, applied: scale };
+  return scale;
 };

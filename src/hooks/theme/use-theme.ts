@@ -9,8 +9,6 @@ export interface Theme {
   colors: Colors;
   isDark: boolean;
   textScale: number;
-  /** What font sizes must be multiplied by on this platform. */
-  appliedScale: number;
   isLargeText: boolean;
   /** The app's column, and the room inside a card. */
   width: number;
@@ -21,19 +19,18 @@ export const ThemeContext = createContext<Theme | null>(null);
 
 export function useDeviceTheme(): Theme {
   const isDark = useColorScheme() === 'dark';
-  const { scale, applied } = useTextScale();
+  const scale = useTextScale();
   const width = Math.min(useWindowDimensions().width, COLUMN_WIDTH);
   return useMemo(
     () => ({
       colors: isDark ? DARK : LIGHT,
       isDark,
       textScale: scale,
-      appliedScale: applied,
       isLargeText: scale >= LARGE_TEXT,
       width,
       cardWidth: width - 4 * SPACE.lg,
     }),
-    [isDark, scale, applied, width],
+    [isDark, scale, width],
   );
 }
 

@@ -3,6 +3,7 @@ import type { CareEvent } from '../events';
 import { type Assessment, QUESTIONNAIRES, scoreAnswers } from '../questionnaires';
 import type { Records } from '../records';
 import { DEFAULT_SETTINGS } from '../settings';
+import { METRICS } from '../walking/metrics';
 import { reviewWalking, sampleOf } from '../walking/review';
 import { sampleGait } from './gait';
 import { sampleEntries } from './journal';
@@ -39,7 +40,7 @@ export function samplePatient(today: Day, dayCount = SAMPLE_DAYS): Records {
     sampleOf(reading, newId(), reading.day === today),
   );
   const unjudged = { gaitSamples, baselines: [], baselineResets: [], alerts: [] };
-  const walking = reviewWalking(unjudged, { now: localInstant(today), newId, isHistory: true });
+  const walking = reviewWalking(unjudged, { now: localInstant(today), newId, firstSeen: METRICS });
 
   return {
     ...unjudged,
@@ -59,7 +60,6 @@ export function samplePatient(today: Day, dayCount = SAMPLE_DAYS): Records {
     history: {
       onsetDate: ago(Math.max(dayCount, 640)).slice(0, 7),
       symptoms: ['backPain', 'numbness'],
-      newOrWorse: { numbness: false },
       pattern: 'intermittent',
       timeOfDay: ['afternoon', 'evening'],
       radiation: 'leg',
@@ -76,6 +76,7 @@ export function samplePatient(today: Day, dayCount = SAMPLE_DAYS): Records {
       earlierSurgery: 'yes',
       earlierSurgeryDetail: 'L4–5 decompression',
       goals: 'Walk for half an hour without stopping, and get back to the garden.',
+      answeredOn: ago(Math.min(2, dayCount - 1)),
       completedSteps: 8,
     },
     medications: [

@@ -20,7 +20,7 @@ import {
   type History,
 } from '../history';
 import { line, type Section, section, typedLines } from '../report/report';
-import { counted, joined, lowerFirst, signed, upperFirst } from '../words';
+import { counted, joined, lowerFirst, upperFirst } from '../words';
 import { NOT_ANSWERED } from './journal-sections';
 import type { SummaryData } from './options';
 
@@ -54,7 +54,7 @@ function since(onset: string, today: Day): string {
 /** Site, side, how long, and the trend when the journal is included. */
 export function complaintSection(
   { history: stored, profile, today }: SummaryData,
-  painChange: number | null,
+  trend: string | null,
 ): Section {
   const history = stored ?? EMPTY_HISTORY;
   const pains = history.symptoms
@@ -68,7 +68,6 @@ export function complaintSection(
     history.pattern && lowerFirst(PAIN_PATTERNS[history.pattern]),
     history.onsetDate && since(history.onsetDate, today),
   ]);
-  const trend = painChange !== null && `Pain trend ${signed(painChange, 1)}.`;
   return section('Complaint', [
     line(joined([trend, !stored && 'History not filled in.'], ' '), `${text}.`),
   ]);
@@ -98,18 +97,16 @@ export function historySections({ history, profile }: SummaryData): Section[] {
   );
   if (!history)
     return [section('History', [conditions, line('The rest of the history was not filled in.')])];
-  const { symptoms, newOrWorse, pattern, timeOfDay, priorTreatments } = history;
+  const { symptoms, answeredOn, pattern, timeOfDay, priorTreatments } = history;
   const results = new Map(Object.entries(history.treatmentResults));
   const treatments = priorTreatments.map((name) => {
     const result = results.get(name);
     return line(result ? `${TREATMENT_RESULTS[result]}.` : 'Result not answered.', `${name}:`);
   });
-  const age = (id: History['symptoms'][number]): string =>
-    id in newOrWorse ? (newOrWorse[id] ? ' (new or worse)' : ' (long-standing)') : '';
   return [
     section('History', [
       conditions,
-      line(listed(symptoms.map((id) => HISTORY_SYMPTOMS[id] + age(id))), 'Symptoms:'),
+      line(listed(symptoms.map((id) => HISTORY_SYMPTOMS[id])), 'Symptoms:'),
       line(history.onsetDate ? `${formatOnset(history.onsetDate)}.` : NOT_ANSWERED, 'Onset:'),
       line(
         listed(
@@ -124,7 +121,10 @@ export function historySections({ history, profile }: SummaryData): Section[] {
     ]),
     section('Treatments tried', [
       ...(treatments.length > 0 ? treatments : [line(NOT_ANSWERED, 'Treatments:')]),
-      line(yesOrNo(history.earlierSurgery, history.earlierSurgeryDetail), 'Earlier spine surgery:'),
+      line(
+        yesOrNo(history.earlierSurgery, history.earlierSurgeryDetail),
+        `Earlier spine surgery${answeredOn ? `, as of ${formatDay(answeredOn)}` : ''}:`,
+      ),
     ]),
   ];
 }

@@ -25,10 +25,16 @@ export const NOT_ANSWERED = 'Not answered.';
 const DATES_LISTED = 5;
 const PAIN_POINTS_THAT_MATTER = 2;
 
-export function warningSection({ warningReports: reports }: SummaryData): Section {
+export function warningSection(
+  { warningReports: reports, period }: SummaryData,
+  withScores: boolean,
+): Section {
+  const dated = (day: string): string =>
+    `${formatDay(day)}${day > period.to ? ' (after this period)' : ''}`;
   const ticked = idsOf(URGENCIES).flatMap((urgency) =>
     idsOf(WARNING_SIGNS).flatMap((sign) => {
-      if (WARNING_SIGNS[sign].urgency !== urgency) return [];
+      if (WARNING_SIGNS[sign].urgency !== urgency || (sign === 'mjoaFall' && !withScores))
+        return [];
       const dates = [
         ...new Set(reports.filter(({ signs }) => signs.includes(sign)).map(({ date }) => date)),
       ].reverse();
@@ -38,7 +44,7 @@ export function warningSection({ warningReports: reports }: SummaryData): Sectio
         `and ${counted(dates.length - DATES_LISTED, 'earlier day')} from ${formatDay(dates.at(-1)!)}`;
       return [
         line(
-          `${joined([...dates.slice(0, DATES_LISTED).map(formatDay), earlier])}.`,
+          `${joined([...dates.slice(0, DATES_LISTED).map(dated), earlier])}.`,
           `${WARNING_SIGNS[sign].text}:`,
         ),
       ];
@@ -46,7 +52,7 @@ export function warningSection({ warningReports: reports }: SummaryData): Sectio
   );
   if (ticked.length > 0)
     return { ...section('Warning signs', ticked), urgent: true, core: ticked.length };
-  const checks = reports.filter(({ source }) => source === 'check');
+  const checks = reports.filter(({ source, date }) => source === 'check' && date <= period.to);
   const last = checks.at(-1);
   const text = last
     ? `The patient ticked “None of these” on ${counted(checks.length, 'day')}, last on ${formatDay(last.date)}. Other days were not answered.`
@@ -54,14 +60,17 @@ export function warningSection({ warningReports: reports }: SummaryData): Sectio
   return section('Warning signs', [line(text)]);
 }
 
-/** The change in mean pain from the period before, between the figures as printed. */
-export function painChange({ entries, earlierEntries }: SummaryData): number | null {
-  const [now, before] = [painAverage(entries), painAverage(earlierEntries)];
-  return (
-    now &&
-    before &&
-    Math.round(10 * (Number(now.mean.toFixed(1)) - Number(before.mean.toFixed(1)))) / 10
-  );
+/** Whether both periods have enough days for their difference to be put forward. */
+function areComparable({ entries, earlierEntries, period }: SummaryData): boolean {
+  return Math.min(entries.length, earlierEntries.length) >= Math.min(7, lengthOf(period) / 2);
+}
+
+/** For the complaint's line. */
+export function painTrend(data: SummaryData): string | null {
+  const [now, before] = [painAverage(data.entries), painAverage(data.earlierEntries)];
+  return now && before && areComparable(data)
+    ? `Mean pain ${now.mean.toFixed(1)}, was ${before.mean.toFixed(1)}.`
+    : null;
 }
 
 const regionFigures = (averages: RegionAverage[]): string =>
@@ -80,28 +89,26 @@ export function painSection(data: SummaryData): Section {
     return section('Pain, 0–10', [line('No days were logged in this period.')]);
 
   const before = painAverage(earlierEntries);
-  const change = painChange(data);
+  // Between the figures as printed, so that the sum on the page works out.
+  const change = before && (Math.round(10 * average.mean) - Math.round(10 * before.mean)) / 10;
   const sites = spineAgainstLimb(entries);
-  const lastMonth = lastDays(30, period.to).from;
+  const lateDays = lengthOf(period) > 90 ? 30 : 7;
+  const lateFrom = lastDays(lateDays, period.to).from;
   const lately =
-    lengthOf(period) > 90 ? painAverage(entries.filter(({ date }) => date >= lastMonth)) : null;
+    lengthOf(period) >= 2 * lateDays && painAverage(entries.filter(({ date }) => date >= lateFrom));
   return section('Pain, 0–10', [
     line(
-      `range ${average.min}–${average.max}, ${daysLogged(average.count, period)} logged. Latest ${latest.pain} on ${formatDay(latest.date)}.`,
+      `range ${average.min}–${average.max}, ${daysLogged(average.count, period)} logged. Latest ${latest.pain} on ${formatDay(latest.date)}.${lately ? ` Last ${lateDays} days ${lately.mean.toFixed(1)}.` : ''}`,
       `Mean ${average.mean.toFixed(1)},`,
     ),
-    lately &&
-      line(
-        `mean ${lately.mean.toFixed(1)}, range ${lately.min}–${lately.max}, ${counted(lately.count, 'day')} logged.`,
-        'Last 30 days:',
-      ),
+
     line(
       sites.length > 0 ? `${regionFigures(sites)}.` : 'not rated separately.',
       'Spine against limb:',
     ),
     line(
       before && change !== null
-        ? `${signed(change, 1)}${Math.abs(change) >= PAIN_POINTS_THAT_MATTER ? '*' : ''} from a mean of ${before.mean.toFixed(1)} (${daysLogged(before.count, period)} logged).`
+        ? `${signed(change, 1)}${Math.abs(change) >= PAIN_POINTS_THAT_MATTER && areComparable(data) ? '*' : ''} from a mean of ${before.mean.toFixed(1)} (${daysLogged(before.count, period)} logged).`
         : 'nothing was logged then.',
       'Against the period before:',
     ),

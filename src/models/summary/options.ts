@@ -25,6 +25,17 @@ export const DEFAULT_SECTIONS = Object.keys(SUMMARY_SECTIONS).filter(
   (id) => id !== 'dailyLog',
 ) as SummarySection[];
 
+/** The log prints pain and symptoms, so it brings that section on, and goes off with it. */
+export function consistentSections(
+  before: SummarySection[],
+  next: SummarySection[],
+): SummarySection[] {
+  if (!next.includes('dailyLog') || next.includes('journal')) return next;
+  return before.includes('dailyLog')
+    ? next.filter((id) => id !== 'dailyLog')
+    : [...next, 'journal'];
+}
+
 export const SUMMARY_RANGES = {
   days30: 'Last 30 days',
   days90: '90 days',
@@ -62,6 +73,7 @@ export interface SummaryData extends Pick<
   period: Period;
   isSample: boolean;
   profile: Profile;
+  /** `warningReports` run on past the period: a later sign is still the surgeon's business. */
   entries: JournalEntry[];
   /** From the same number of days just before the period. */
   earlierEntries: JournalEntry[];

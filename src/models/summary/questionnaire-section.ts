@@ -13,7 +13,7 @@ import { line, type Section, section } from '../report/report';
 import { lowerFirst } from '../words';
 import type { SummaryData } from './options';
 
-/** "Then" is the last result from before the period began, or else the first in it. */
+/** The latest result against the one before it, and against the one that the period began with. */
 export function questionnaireSection({ assessmentResults, period }: SummaryData): Section {
   const dated = (result: Assessment): string =>
     `${formatScore(result)} on ${formatDay(result.day)}`;
@@ -22,10 +22,12 @@ export function questionnaireSection({ assessmentResults, period }: SummaryData)
     const now = results.pop();
     if (!now) return [];
     const then = results.filter(({ day }) => day <= period.from).at(-1) ?? results[0];
-    const change = then && compareScores(then, now);
-    const comparison = change
-      ? `Was ${dated(then)}: ${lowerFirst(change.text)}${change.matters ? '*' : ''}.`
-      : 'No earlier score.';
+    const comparisons = [...new Set([results.at(-1), then])].flatMap((earlier) => {
+      if (!earlier) return [];
+      const { text, matters } = compareScores(earlier, now);
+      return [`Since ${dated(earlier)}: ${lowerFirst(text)}${matters ? '*' : ''}.`];
+    });
+    const comparison = comparisons.join(' ') || 'No earlier score.';
     return [
       line(
         `${lowerFirst(bandLabel(now))}, on ${formatDay(now.day)} (${answeredNote(now)}). ${comparison}`,

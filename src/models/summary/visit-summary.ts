@@ -18,8 +18,8 @@ import {
   dailyLog,
   journalDetails,
   nerveSection,
-  painChange,
   painSection,
+  painTrend,
   warningSection,
 } from './journal-sections';
 import type { SummaryData, SummarySection } from './options';
@@ -63,7 +63,7 @@ export function visitSummary(data: SummaryData, sections: readonly SummarySectio
     ...builders: ((data: SummaryData) => Section | Section[])[]
   ): Section[] => (on(id) ? builders.flatMap((build) => build(data)) : []);
   const { timeline, earlierWalking } = charts(data, on);
-  const surgery = on('events') && lastEvent(data.events, 'surgery', period.to);
+  const surgery = on('events') && lastEvent(data.events, 'surgery', today);
   const thresholds = joined([
     on('journal') && '2 points of pain',
     on('questionnaires') && '10 on the ODI or NDI, 1–3 on the mJOA',
@@ -93,8 +93,8 @@ export function visitSummary(data: SummaryData, sections: readonly SummarySectio
     ),
     fileName: `spine-summary-${today}.pdf`,
     front: [
-      ...when('warningSigns', warningSection),
-      ...when('history', () => complaintSection(data, on('journal') ? painChange(data) : null)),
+      ...when('warningSigns', () => warningSection(data, on('questionnaires'))),
+      ...when('history', () => complaintSection(data, on('journal') ? painTrend(data) : null)),
       ...when('journal', painSection, nerveSection).map(essential),
       ...when('questionnaires', questionnaireSection),
       ...when('walking', walkingSection),

@@ -14,9 +14,10 @@ import {
 } from '../day';
 
 import { type Block, type Line, line, type Section, section, type Table } from '../report/report';
-import { baselineOn, isUsable } from '../walking/baseline';
-import { isPercent, type Metric, METRICS } from '../walking/metrics';
-import { recentAverage, stoppedNotice, usualOf } from '../walking/overview';
+import { latestOfEachGroup } from '../walking/alerts';
+import { isUsable } from '../walking/baseline';
+import { atLeast, groupOf, isPercent, type Metric, METRICS } from '../walking/metrics';
+import { type RecentAverage, recentAverage, stoppedNotice, usualOf } from '../walking/overview';
 import type { Alert, BaselineReset } from '../walking/records';
 import { formatDifference, formatNumber, formatValue } from '../walking/units';
 import { counted, grouped, joined, lowerFirst } from '../words';
@@ -32,6 +33,14 @@ const value = (metric: Metric, amount: number): string => formatValue(metric, am
 const daysWith = ({ samples }: SummaryData, metric: Metric): Day[] =>
   samples.filter((sample) => sample.metric === metric && !sample.partial).map(({ day }) => day);
 
+function changeCell(metric: Metric, { mean, count, isWeek }: RecentAverage, usual: number): string {
+  if (!isWeek) return `${counted(count, 'day')} only`;
+  const matters = metric === 'speed' && atLeast(Math.abs(mean - usual), SPEED_THAT_MATTERS);
+  return (
+    formatDifference(metric, mean, usual).replace('level with', 'Level') + (matters ? '*' : '')
+  );
+}
+
 function measureTable(data: SummaryData, metrics: Metric[]): Table {
   const rows = metrics.map((metric) => {
     const { label } = MEASURES[metric];
@@ -39,19 +48,12 @@ function measureTable(data: SummaryData, metrics: Metric[]): Table {
     const usual = usualOf(data.walking, metric);
     const baseline = usual ? value(metric, usual.mean) : 'Not set';
     if (!recent) return [label, usual ? baseline : '', 'Not available', '', ''];
-    const matters =
-      usual &&
-      metric === 'speed' &&
-      Math.abs(recent.mean - usual.mean) >= SPEED_THAT_MATTERS - 1e-9;
-    const change = usual
-      ? formatDifference(metric, recent.mean, usual.mean).replace('level with', 'Level')
-      : '';
     const latest = `${value(metric, recent.mean)}, to ${formatDay(recent.period.to)}`;
     return [
       label,
       baseline,
       latest,
-      `${change}${matters ? '*' : ''}`,
+      usual ? changeCell(metric, recent, usual.mean) : '',
       grouped(daysWith(data, metric).length),
     ];
   });
@@ -69,8 +71,9 @@ function measureTable(data: SummaryData, metrics: Metric[]): Table {
   };
 }
 
-function gapsIn(days: Day[], { from, to }: Period): Period[] {
-  const edges = [addDays(from, -1), ...days, to];
+function gapsIn(days: Day[], { from, to }: Period, today: Day): Period[] {
+  // Today is not over, so it is no part of a gap.
+  const edges = [addDays(from, -1), ...days, to < today ? addDays(to, 1) : today];
   return edges.slice(1).flatMap((day, index) => {
     const before = edges[index]!;
     return daysBetween(before, day) > SHORTEST_GAP
@@ -81,7 +84,9 @@ function gapsIn(days: Day[], { from, to }: Period): Period[] {
 
 function gapLine(data: SummaryData): Line | null {
   const metric = MAIN.find((one) => daysWith(data, one).length > 0);
-  const gaps = metric ? gapsIn(daysWith(data, metric), data.walkingPeriod).reverse() : [];
+  const gaps = metric
+    ? gapsIn(daysWith(data, metric), data.walkingPeriod, data.today).reverse()
+    : [];
   if (!metric || gaps.length === 0) return null;
   const more = gaps.length > 3 && `and ${counted(gaps.length - 3, 'earlier gap')}`;
   return line(
@@ -102,9 +107,19 @@ function alertLine({ day, direction, changes }: Alert): Line {
 }
 
 function resetLine({ day }: BaselineReset, { walking }: SummaryData): Line {
+  const generation = walking.resets.filter((reset) => reset.day <= day).length;
   const before = MAIN.flatMap((metric) => {
-    const baseline = baselineOn(addDays(day, -1), metric, walking);
-    return baseline && isUsable(baseline) ? [value(metric, baseline.mean)] : [];
+    const earlier = walking.baselines.filter(
+      (baseline) =>
+        baseline.metric === metric && baseline.generation < generation && isUsable(baseline),
+    );
+    const [first, last] = [earlier[0], earlier.at(-1)];
+    return first && last
+      ? [
+          value(metric, last.mean) +
+            (first === last ? '' : ` (at first ${formatNumber(metric, first.mean, 'metric')})`),
+        ]
+      : [];
   });
   return line(
     `by the patient. Before it: ${before.join(', ') || 'not set'}.`,
@@ -123,8 +138,8 @@ function statusLine({ walking }: SummaryData): Line {
           ? `Baseline from ${formatPeriod({ from: usual.fromDay, to: usual.toDay })}.`
           : 'Too few days yet for a baseline.',
         hasStatus &&
-          `Status on ${formatDay(score.day)}: ${STATUS_LABELS[score.status]}${score.score === null ? '' : `, score ${score.score}`}.`,
-        stepsOnly && 'This phone records steps only.',
+          `Walking data on ${formatDay(score.day)}: ${STATUS_LABELS[score.status]}${score.score === null ? '' : `, score ${score.score}`}.`,
+        stepsOnly && 'The phone gives steps only.',
       ],
       ' ',
     ),
@@ -136,13 +151,19 @@ export function walkingSection(data: SummaryData): Section {
   if (samples.length === 0) return section('Walking', [line('No walking data was recorded.')]);
   const stopped = stoppedNotice(walking);
   const covered = { from: walkingPeriod.from, to: period.to };
+  // A change that still holds keeps its alert on the page, however long ago that was raised.
+  const ongoing = latestOfEachGroup(
+    data.alerts.filter(({ direction }) => direction === 'worse'),
+  ).filter((alert) =>
+    walking.score?.changes.some(({ metric }) => groupOf(metric) === groupOf(alert.metric)),
+  );
   // The last reset always shows: without it a slower walk could pass for the usual one.
   const resets = walking.resets
     .filter(({ day }) => day <= period.to)
     .filter(({ day }, index, all) => day >= covered.from || index === all.length - 1);
   const dated = [
     ...data.alerts
-      .filter(({ day, withdrawn }) => !withdrawn && isWithin(day, covered))
+      .filter((alert) => isWithin(alert.day, covered) || ongoing.includes(alert))
       .map((alert) => ({ day: alert.day, block: alertLine(alert) })),
     ...resets.map((reset) => ({ day: reset.day, block: resetLine(reset, data) })),
   ].sort((a, b) => daysBetween(a.day, b.day));

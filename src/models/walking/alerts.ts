@@ -1,4 +1,4 @@
-import { type Day, daysBetween } from '../day';
+import { daysBetween } from '../day';
 import { PAUSE_DAYS } from './episodes';
 import type { RaisedAlert } from './judge';
 import { groupOf } from './metrics';
@@ -9,13 +9,20 @@ export function isActive(alert: Alert): boolean {
   return !alert.acknowledged && !alert.withdrawn;
 }
 
+/** A group's later alert overtakes its earlier ones. Takes oldest first, gives newest first. */
+export function latestOfEachGroup(alerts: Alert[]): Alert[] {
+  const latest = new Map(alerts.map((alert) => [groupOf(alert.metric), alert]));
+  return alerts.filter((alert) => latest.get(groupOf(alert.metric)) === alert).reverse();
+}
+
 /** Pairs each raised alert with the stored one that already told the user, the closest kind first. */
 function pairUp(raised: RaisedAlert[], stored: Alert[]): Map<RaisedAlert, Alert> {
   const likenesses: ((now: RaisedAlert, before: Alert) => boolean)[] = [
     (now, before) => now.day === before.day,
-    (now, before) => Math.abs(daysBetween(now.day, before.day)) < PAUSE_DAYS,
+    // A withdrawn alert was a false one, so it cannot stand for a fall on another day.
+    (now, before) => !before.withdrawn && Math.abs(daysBetween(now.day, before.day)) < PAUSE_DAYS,
     // Late days can move an episode's start further back than that.
-    (now, before) => now.day < before.day && before.day <= now.episodeEnds,
+    (now, before) => !before.withdrawn && now.day < before.day && before.day <= now.episodeEnds,
   ];
   const pairs = new Map<RaisedAlert, Alert>();
   const unpaired = new Set(stored);
@@ -38,23 +45,23 @@ function pairUp(raised: RaisedAlert[], stored: Alert[]): Map<RaisedAlert, Alert>
 interface Occasion {
   now: Date;
   newId: () => string;
-  /** On the first read only, the last day with data: episodes over by then are mere history. */
-  historyUpTo: Day | null;
+  /** Whether a newly found alert is mere history, to be listed but never active. */
+  isOver(alert: RaisedAlert): boolean;
 }
 
 /** The alerts to keep after the rules have run again. None is doubled, dropped or reopened. */
 export function reconcileAlerts(
   raised: RaisedAlert[],
   stored: Alert[],
-  { now, newId, historyUpTo }: Occasion,
+  { now, newId, isOver }: Occasion,
 ): Alert[] {
   const pairs = pairUp(raised, stored);
   const current = raised.map((alert): Alert => {
-    const { day, metric, direction, changes, episodeEnds } = alert;
+    const { day, metric, direction, changes } = alert;
     const { id, createdAt, acknowledged } = pairs.get(alert) ?? {
       id: newId(),
       createdAt: now.toISOString(),
-      acknowledged: historyUpTo !== null && episodeEnds <= historyUpTo,
+      acknowledged: isOver(alert),
     };
     const message = alertMessage(alert, 'metric');
     return {

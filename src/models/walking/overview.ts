@@ -26,6 +26,8 @@ export interface WalkingOverview {
 
 export interface RecentAverage extends Average {
   period: Period;
+  /** Whether it has the values that a week needs before it is compared with anything. */
+  isWeek: boolean;
 }
 
 /** The mean of the 7 days that end with the measure's last completed day in `samples`. */
@@ -37,7 +39,7 @@ export function recentAverage(samples: GaitSample[], metric: Metric): RecentAver
   const average = averageOf(
     complete.filter(({ day }) => isWithin(day, period)).map(({ value }) => value),
   );
-  return average && { ...average, period };
+  return average && { ...average, period, isWeek: metric === 'steadiness' || average.count >= 3 };
 }
 
 export function usualOf(
@@ -61,6 +63,21 @@ export function chartEnd(overview: WalkingOverview): Day {
   return last && daysBetween(last, overview.asOf) > 7 ? last : overview.asOf;
 }
 
+/**
+ * The last sample of the measure whose silence is news: speed, or else steps. A reset does not
+ * hide that silence, unless steps have since been given a baseline of their own.
+ */
+function leadingSample(
+  known: Pick<WalkingOverview, 'asOf' | 'latest' | 'baselines' | 'resets'>,
+): GaitSample | undefined {
+  const hadBaseline = (metric: Metric): GaitSample | undefined =>
+    known.latest.find(
+      (sample) => sample.metric === metric && usualOf({ ...known, asOf: sample.day }, metric),
+    );
+  const movedOnToSteps = !usualOf(known, 'speed') && usualOf(known, 'steps');
+  return (movedOnToSteps ? undefined : hadBaseline('speed')) ?? hadBaseline('steps');
+}
+
 /** Where walking stood on `asOf`. The screens and the PDF both start from this. */
 export async function readOverview(tables: Tables, asOf: Day): Promise<WalkingOverview> {
   const [latest, score, baselines, resets] = await Promise.all([
@@ -71,19 +88,20 @@ export async function readOverview(tables: Tables, asOf: Day): Promise<WalkingOv
   ]);
   const known = { asOf, latest, score, baselines, resets };
 
-  const metric: Metric = usualOf(known, 'speed') ? 'speed' : 'steps';
-  const lastDay = latest.find((sample) => sample.metric === metric)?.day;
+  const leading = leadingSample(known);
   const stopped =
-    lastDay && usualOf(known, metric) && daysBetween(lastDay, asOf) > 7
+    leading && daysBetween(leading.day, asOf) > 7
       ? {
-          metric,
-          lastDay,
-          status: (await tables.walkingScores.last({ to: lastDay }))?.status ?? 'noData',
+          metric: leading.metric,
+          lastDay: leading.day,
+          status: (await tables.walkingScores.last({ to: leading.day }))?.status ?? 'noData',
         }
       : null;
 
+  const lastDay = lastDataDay(known);
+  const arriving = latest.filter(({ day }) => daysBetween(day, lastDay!) <= 14);
   const stepsOnly =
-    latest.length === 1 && latest[0]?.metric === 'steps'
+    arriving.length === 1 && arriving[0]?.metric === 'steps'
       ? { week: recentAverage(await tables.gaitSamples.list(lastDays(8, asOf)), 'steps') }
       : null;
   return { ...known, stopped, stepsOnly };
@@ -122,9 +140,15 @@ function building(overview: WalkingOverview, measuresNeeded: number): Headline {
   );
 }
 
-function stepsHeadline(overview: WalkingOverview, { mean, period }: RecentAverage): Headline {
+function stepsHeadline(overview: WalkingOverview, week: RecentAverage | null): Headline {
   const usual = usualOf(overview, 'steps');
   if (!usual) return building(overview, 1);
+  if (!week?.isWeek)
+    return headline(
+      'noData',
+      'The last week has too few days of steps to compare with your usual.',
+    );
+  const { mean, period } = week;
   const comparison = `${formatDifference('steps', mean, usual.mean)} your usual ${formatNumber('steps', usual.mean, 'metric')}`;
   const reasons = [
     `You averaged ${formatValue('steps', mean, 'metric')} a day in the week to ${formatDay(period.to)}, ${comparison}.`,
@@ -157,8 +181,7 @@ export function headlineOf(overview: WalkingOverview, units: Units): Headline | 
   }
   if (daysBetween(lastDay, overview.asOf) > 7)
     return headline('noData', `The last walking data is from ${formatDay(lastDay)}.`);
-  if (stepsOnly)
-    return stepsOnly.week ? stepsHeadline(overview, stepsOnly.week) : building(overview, 1);
+  if (stepsOnly) return stepsHeadline(overview, stepsOnly.week);
 
   const resetSince =
     score !== null && overview.resets.some(({ day }) => day > score.day && day <= overview.asOf);

@@ -3,8 +3,8 @@ import { MEASURES } from '@/constants/walking';
 import { addDays, localDay } from '../day';
 import type { Records } from '../records';
 import { reconcileAlerts } from './alerts';
-import { judgeWalking } from './judge';
-import type { Reading } from './metrics';
+import { judgeWalking, type RaisedAlert } from './judge';
+import type { Metric, Reading } from './metrics';
 import type { GaitSample } from './records';
 
 export function sampleOf(
@@ -15,10 +15,10 @@ export function sampleOf(
   return { id, metric, day, value, unit: MEASURES[metric].unit, partial };
 }
 
-/** The scores, baselines and alerts that follow from the samples, up to yesterday. */
+/** The scores, baselines and alerts that follow from the samples, up to yesterday. `firstSeen` are the measures whose history has only just arrived. */
 export function reviewWalking(
   stored: Pick<Records, 'gaitSamples' | 'baselines' | 'baselineResets' | 'alerts'>,
-  { now, newId, isHistory }: { now: Date; newId: () => string; isHistory: boolean },
+  { now, newId, firstSeen }: { now: Date; newId: () => string; firstSeen: readonly Metric[] },
 ): Pick<Records, 'walkingScores' | 'baselines' | 'alerts'> {
   const today = localDay(now);
   const yesterday = addDays(today, -1);
@@ -31,10 +31,12 @@ export function reviewWalking(
   });
   // Flying west can put a day that was already judged back into the present.
   const judged = stored.alerts.filter(({ day }) => day < today);
-  const historyUpTo = isHistory ? (readings.at(-1)?.day ?? null) : null;
+  // Measured to the last day with data: silence is not recovery.
+  const isOver = ({ metric, episodeEnds }: RaisedAlert): boolean =>
+    firstSeen.includes(metric) && episodeEnds <= readings.at(-1)!.day;
   return {
     walkingScores: scores,
     baselines,
-    alerts: reconcileAlerts(alerts, judged, { now, newId, historyUpTo }),
+    alerts: reconcileAlerts(alerts, judged, { now, newId, isOver }),
   };
 }

@@ -18,6 +18,7 @@ export const files: Files = {
       if (Platform.OS === 'ios') file.delete();
     }
   },
-  shareJson: (fileName, text) => shareFile(fileName, 'json', async (file) => file.write(text)),
+  shareJson: (fileName, text) =>
+    shareFile(fileName, 'json', async (file) => file.write(text)).then(() => 'unknown'),
   clearCache: emptyOutbox,
 };

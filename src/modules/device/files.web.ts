@@ -19,6 +19,7 @@ export const files: Files = {
     const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }));
     Object.assign(document.createElement('a'), { href, download: fileName }).click();
     setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_TIME_MS);
+    return 'saved';
   },
   async clearCache() {
     document.getElementById('printed')?.remove();

@@ -12,6 +12,7 @@ import { lock } from './lock';
 import { notifier } from './notifier';
 import { places } from './places';
 import { printer } from './printer';
+import { followTimeZone } from './time-zone';
 
 export function createDevices(): Devices {
   const [{ regionCode, measurementSystem }] = getLocales();
@@ -24,7 +25,7 @@ export function createDevices(): Devices {
       firstWeekday: getCalendars()[0].firstWeekday,
     }),
     files,
-    health,
+    health: followTimeZone(health),
     lock,
     notifier,
     places,

@@ -11,6 +11,7 @@ import { useProfile, useServices, useToday } from '@/hooks/contexts';
 import { useCheckedForm, useSubmit } from '@/hooks/use-checked-form';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useRecords } from '@/hooks/use-records';
+import { useReportedSigns } from '@/hooks/use-reported-signs';
 import {
   EMPTY_HISTORY,
   type History,
@@ -20,7 +21,6 @@ import {
 } from '@/models/history';
 import { type Circumstances, circumstancesOn } from '@/models/warning-signs';
 
-import { saveHistory } from './save-history';
 import { STEPS } from './steps';
 
 function Wizard({
@@ -30,14 +30,20 @@ function Wizard({
   stored: History;
   circumstances: Circumstances;
 }): ReactNode {
-  const services = useServices();
+  const { store } = useServices();
+  const today = useToday();
+  const signs = useReportedSigns('history', circumstances);
   const [step, setStep] = useState(stored.completedSteps % HISTORY_STEPS);
   const isLast = step === HISTORY_STEPS - 1;
-  const form = useCheckedForm(historyFormSchema(useToday()), { ...stored, ...NOTHING_TYPED });
+  const form = useCheckedForm(historyFormSchema(today), { ...stored, ...NOTHING_TYPED });
   const leaving = useLeaveGuard(form.formState.isDirty);
   const submit = useSubmit(form, async (answers) => {
-    const history = { ...answers, completedSteps: Math.max(answers.completedSteps, step + 1) };
-    await saveHistory(services, history, circumstances);
+    const history = {
+      ...answers,
+      answeredOn: today,
+      completedSteps: Math.max(answers.completedSteps, step + 1),
+    };
+    await store.history.put(history);
     form.reset({ ...history, ...NOTHING_TYPED });
     announce(isLast ? 'History saved' : `Saved. ${STEPS[step + 1]!.title}`);
     if (isLast) leaving.leave();
@@ -61,7 +67,7 @@ function Wizard({
     >
       <Hint>{`Step ${step + 1} of ${HISTORY_STEPS}. Leave out anything that you are unsure of.`}</Hint>
       <Card title={title}>
-        <Questions control={form.control} circumstances={circumstances} />
+        <Questions control={form.control} signs={signs} />
       </Card>
       <DiscardDialog of={leaving} />
     </Screen>

@@ -1,9 +1,10 @@
 import type { ComponentType, ReactNode } from 'react';
 import { type Control, useController, useWatch } from 'react-hook-form';
 
-import { ChooseOne } from '@/components/choices';
+import { ChooseMany, ChooseOne } from '@/components/choices';
 import { FormChooseMany, FormChooseOne, FormOwnChips, FormText } from '@/components/form-fields';
 import { NewOrWorseQuestion } from '@/components/new-or-worse';
+import { Failure } from '@/components/notice';
 import {
   HISTORY_SYMPTOMS,
   NICOTINE_USE,
@@ -17,15 +18,16 @@ import {
 } from '@/constants/history';
 import { RELIEFS, TRIGGERS } from '@/constants/journal';
 import { TEXT_LIMITS } from '@/constants/limits';
+import type { ReportedSigns } from '@/hooks/use-reported-signs';
 import type { HistoryForm } from '@/models/history';
-import { type Circumstances, mayBeSign } from '@/models/warning-signs';
+import { mayBeSign } from '@/models/warning-signs';
 
 import { ImagingList, MedicationList } from './lists';
 import { OnsetField } from './onset-field';
 
 interface Props {
   control: Control<HistoryForm>;
-  circumstances: Circumstances;
+  signs: ReportedSigns;
 }
 
 function YesWithDetail({
@@ -54,27 +56,32 @@ function YesWithDetail({
   );
 }
 
-function Symptoms({ control, circumstances }: Props): ReactNode {
-  const symptoms = useWatch({ control, name: 'symptoms' });
-  const { field: newOrWorse } = useController({ control, name: 'newOrWorse' });
+function Symptoms({ control, signs }: Props): ReactNode {
+  const { field } = useController({ control, name: 'symptoms' });
+  const asked = field.value.filter(mayBeSign);
+  function choose(next: HistoryForm['symptoms']): void {
+    field.onChange(next);
+    for (const symptom of asked) if (!next.includes(symptom)) signs.answer(symptom, undefined);
+  }
   return (
     <>
-      <FormChooseMany
-        control={control}
-        name="symptoms"
+      <ChooseMany
         label="What do you feel?"
         options={HISTORY_SYMPTOMS}
+        value={field.value}
+        onChange={choose}
       />
-      {symptoms.filter(mayBeSign).map((symptom) => (
+      {asked.map((symptom) => (
         <NewOrWorseQuestion
           key={symptom}
           symptom={symptom}
           name={HISTORY_SYMPTOMS[symptom]}
-          value={newOrWorse.value[symptom]}
-          onChange={(isNew) => newOrWorse.onChange({ ...newOrWorse.value, [symptom]: isNew })}
-          circumstances={circumstances}
+          value={signs.answers[symptom]}
+          onChange={(isNew) => signs.answer(symptom, isNew)}
+          circumstances={signs.circumstances}
         />
       ))}
+      <Failure error={signs.error} />
       <OnsetField control={control} />
     </>
   );

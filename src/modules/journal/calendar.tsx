@@ -95,6 +95,7 @@ export function Calendar(): ReactNode {
       <Inline>
         <IconButton
           label="Previous month"
+          repeatable
           icon="back"
           onPress={() => setMonth(monthOf(addDays(month.from, -1)))}
         />
@@ -105,6 +106,7 @@ export function Calendar(): ReactNode {
         </Fill>
         <IconButton
           label="Next month"
+          repeatable
           icon="forward"
           disabled={month.to >= today}
           onPress={() => setMonth(monthOf(addDays(month.to, 1)))}

@@ -3,6 +3,7 @@ export { EventScreen } from './event-screen';
 export { JournalScreen } from './journal-screen';
 export { QuickLog } from './quick-log';
 export { ReminderScreen } from './reminder-screen';
+export { UnsavedDrafts } from './unsaved-drafts';
 export { useReminders } from './use-reminders';
 export { HelpScreen } from './warning-signs/help-screen';
 export { RecentAdvice } from './warning-signs/recent-advice';

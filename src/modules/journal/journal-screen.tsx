@@ -9,6 +9,7 @@ import { Calendar } from './calendar';
 import { DayRows } from './day-rows';
 import { ListHead } from './list-head';
 import { Patterns } from './patterns/patterns';
+import { UnsavedDrafts } from './unsaved-drafts';
 import { FIRST_DAYS, useJournalDays } from './use-journal-days';
 
 const VIEWS = { list: 'List', calendar: 'Calendar', patterns: 'Patterns' };
@@ -39,6 +40,7 @@ export function JournalScreen(): ReactNode {
       }}
     >
       <Segments label="Journal view" options={VIEWS} value={view} onChange={setView} />
+      {isList && <UnsavedDrafts />}
       {isList && <ListHead days={days} onPickDay={() => setView('calendar')} />}
       {view === 'calendar' && <Calendar />}
       {view === 'patterns' && <Patterns />}

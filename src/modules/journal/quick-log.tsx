@@ -6,7 +6,6 @@ import { Card } from '@/components/card';
 import { Fill, Inline, Wrap } from '@/components/layout';
 import { ReadFailure } from '@/components/loaded';
 import { Failure } from '@/components/notice';
-import { Row } from '@/components/row';
 import { Scale } from '@/components/scale';
 import { Hint, Text } from '@/components/text';
 import { SCALES } from '@/constants/journal';
@@ -14,38 +13,24 @@ import { useServices, useToday } from '@/hooks/contexts';
 import { useAction } from '@/hooks/use-action';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useRecords } from '@/hooks/use-records';
-import { addDays, formatNearDay } from '@/models/day';
+import { addDays } from '@/models/day';
 import type { JournalEntry } from '@/models/journal/entry';
 
 import { logPain, type Saved, undoLog } from './entries';
+
+const FUMBLE_MS = 1500;
+
+/** Undo goes back to before a quick run of taps, not to a number brushed on the way. */
+function isSameFumble({ after: last }: Saved, { after: next }: Saved): boolean {
+  return (
+    last.date === next.date && Date.parse(next.updatedAt) - Date.parse(last.updatedAt) < FUMBLE_MS
+  );
+}
 
 function statusOf(latest: JournalEntry[] | undefined, entry: JournalEntry | undefined): string {
   if (!latest) return 'Loading…';
   if (entry) return `Saved: pain ${entry.pain} today`;
   return latest.length === 0 ? 'No entries yet — log your first day' : 'Tap a number to save it';
-}
-
-function Drafts(): ReactNode {
-  const today = useToday();
-  const navigator = useNavigator();
-  const drafts = useRecords(['drafts'], (tables) =>
-    tables.entryDrafts.list({ newestFirst: true, limit: 3 }),
-  );
-  return (
-    <>
-      <ReadFailure of={drafts} />
-      {drafts.data?.map(({ date }) => (
-        <Row
-          key={date}
-          icon="edit"
-          color="caution"
-          title="Finish your unsaved entry"
-          detail={formatNearDay(date, today)}
-          onPress={() => navigator.navigate('Entry', { date })}
-        />
-      ))}
-    </>
-  );
 }
 
 /** Today's pain in one tap. */
@@ -65,11 +50,8 @@ export function QuickLog(): ReactNode {
   const log = useAction(
     async (pain: number) => {
       const result = await logPain(services, today, pain);
-      // A double tap must not replace what Undo goes back to.
       setSaved((last) =>
-        last && last.after.date === today && result.before?.pain === pain
-          ? { ...last, after: result.after }
-          : result,
+        last && isSameFumble(last, result) ? { ...last, after: result.after } : result,
       );
       announce(`Saved pain ${pain} for today`);
     },
@@ -120,7 +102,6 @@ export function QuickLog(): ReactNode {
           />
         )}
       </Wrap>
-      <Drafts />
     </Card>
   );
 }

@@ -9,28 +9,28 @@ import { NewOrWorseQuestion } from '@/components/new-or-worse';
 import { Failure, Notice } from '@/components/notice';
 import { OnceLoaded, Screen } from '@/components/screen';
 import { Hint, Text } from '@/components/text';
-import { useServices, useToday } from '@/hooks/contexts';
+import { useServices } from '@/hooks/contexts';
 import { useAction } from '@/hooks/use-action';
 import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useRecords } from '@/hooks/use-records';
+import { useReportedSigns } from '@/hooks/use-reported-signs';
 import {
   type Answers,
   answersNeeded,
   type Assessment,
   countAnswered,
-  needsBladderQuestion,
+  followUpFor,
   QUESTIONNAIRES,
   type QuestionnaireType,
   WORDING_NOTE,
 } from '@/models/questionnaires';
 import type { ScreenProps } from '@/models/routes';
-import { fileReport, signsOf } from '@/models/warning-signs';
 
-import { saveResult } from './save-result';
+import { saveResult } from './results';
 
-/** New bladder trouble is an emergency in any circumstances. */
-const ANY = { neckProblem: false, recentSurgery: false };
+/** The mJOA is about the neck, where new trouble walking is an emergency. */
+const MYELOPATHY = { neckProblem: true, recentSurgery: false };
 
 function Questions({
   type,
@@ -40,26 +40,14 @@ function Questions({
   last: Assessment | null;
 }): ReactNode {
   const services = useServices();
-  const today = useToday();
   const navigator = useNavigator();
   const { short, items } = QUESTIONNAIRES[type];
   const [page, setPage] = useState(0);
   const [answers, setAnswers] = useState<Answers>(() => items.map(() => null));
-  const [bladderIsNew, setBladderIsNew] = useState<boolean>();
+  const signs = useReportedSigns('mjoa', MYELOPATHY);
   const answered = countAnswered(answers);
   const leaving = useLeaveGuard(answered > 0);
 
-  const reportBladder = useAction(
-    (isNew: boolean | undefined) => {
-      setBladderIsNew(isNew);
-      return fileReport(services.store, {
-        date: today,
-        source: 'mjoa',
-        signs: signsOf({ bladder: isNew }, ANY),
-      });
-    },
-    { everyTap: true },
-  );
   const submit = useAction(async () => {
     await saveResult(services, type, answers);
     announce('Result saved');
@@ -67,9 +55,9 @@ function Questions({
   });
 
   function answer(points: number | null): void {
-    const next = answers.map((old, index) => (index === page ? points : old));
-    setAnswers(next);
-    if (bladderIsNew && !needsBladderQuestion(type, next, last)) void reportBladder.run(undefined);
+    setAnswers(answers.map((old, index) => (index === page ? points : old)));
+    const next = followUpFor(type, page, points, last);
+    if (next && !next.asked) signs.answer(next.symptom, undefined);
   }
   function turnTo(next: number): void {
     setPage(next);
@@ -80,7 +68,8 @@ function Questions({
   const chosen = answers[page] ?? null;
   const isLast = page === items.length - 1;
   const canSkip = answersNeeded(type) < items.length;
-  const askBladder = isLast && needsBladderQuestion(type, answers, last);
+  const followUp = followUpFor(type, page, chosen, last);
+  const waiting = !!followUp?.asked && signs.answers[followUp.symptom] === undefined;
   const lacking = answered < answersNeeded(type);
 
   return (
@@ -89,21 +78,24 @@ function Questions({
       title={`${short}: ${page + 1} of ${items.length}`}
       action={page > 0 && <Button label="Previous" kind="bar" onPress={() => turnTo(page - 1)} />}
       footer={
-        isLast ? (
-          <ActionButton
-            label="See my score"
-            kind="primary"
-            disabled={lacking || (askBladder && bladderIsNew === undefined)}
-            action={submit}
-          />
-        ) : (
-          <Button
-            label={chosen === null && canSkip ? 'Skip' : 'Next'}
-            kind={chosen === null ? 'secondary' : 'primary'}
-            disabled={chosen === null && !canSkip}
-            onPress={() => turnTo(page + 1)}
-          />
-        )
+        <>
+          {waiting && <Hint>Answer the question below the list to go on.</Hint>}
+          {isLast ? (
+            <ActionButton
+              label="See my score"
+              kind="primary"
+              disabled={lacking || waiting}
+              action={submit}
+            />
+          ) : (
+            <Button
+              label={chosen === null && canSkip ? 'Skip' : 'Next'}
+              kind={chosen === null ? 'secondary' : 'primary'}
+              disabled={waiting || (chosen === null && !canSkip)}
+              onPress={() => turnTo(page + 1)}
+            />
+          )}
+        </>
       }
     >
       <Text variant="heading">{question}</Text>
@@ -121,16 +113,16 @@ function Questions({
         onChange={(id) => answer(Number(id))}
         onClear={() => answer(null)}
       />
-      {askBladder && (
+      {followUp?.asked && (
         <NewOrWorseQuestion
-          symptom="bladder"
-          name="Trouble passing urine"
-          value={bladderIsNew}
-          onChange={reportBladder.run}
-          circumstances={ANY}
+          symptom={followUp.symptom}
+          name={followUp.name}
+          value={signs.answers[followUp.symptom]}
+          onChange={(isNew) => signs.answer(followUp.symptom, isNew)}
+          circumstances={MYELOPATHY}
         />
       )}
-      <Failure error={reportBladder.error} />
+      <Failure error={signs.error} />
       <Hint>{`${WORDING_NOTE}.`}</Hint>
       <DiscardDialog of={leaving} />
     </Screen>

@@ -23,7 +23,6 @@ import {
   compareScores,
   formatScore,
   QUESTIONNAIRES,
-  signsOfResult,
   WORDING_NOTE,
 } from '@/models/questionnaires';
 import { questionnaireReport } from '@/models/report/questionnaire-report';
@@ -31,9 +30,11 @@ import { shareReport } from '@/models/report/share';
 import type { ScreenProps } from '@/models/routes';
 import { describeSigns, type WarningSign } from '@/models/warning-signs';
 
+import { deleteResult } from './results';
+
 function ResultCard({ result }: { result: Assessment }): ReactNode {
   const { store } = useServices();
-  const remove = useAction(() => store.assessmentResults.remove(result));
+  const remove = useAction(() => deleteResult(store, result));
   return (
     <Card>
       <Text>{`${formatDay(result.day)}: ${formatScore(result)}, ${answeredNote(result)}`}</Text>
@@ -42,13 +43,7 @@ function ResultCard({ result }: { result: Assessment }): ReactNode {
   );
 }
 
-function Results({
-  results,
-  reported,
-}: {
-  results: Assessment[];
-  reported: WarningSign[];
-}): ReactNode {
+function Results({ results, signs }: { results: Assessment[]; signs: WarningSign[] }): ReactNode {
   const services = useServices();
   const profile = useProfile();
   const today = useToday();
@@ -58,7 +53,6 @@ function Results({
   const latest = results.at(-1)!;
   const before = results.at(-2);
   const change = before && compareScores(before, latest);
-  const signs = [...reported, ...signsOfResult(latest, before)];
   return (
     <>
       <AdviceNotice signs={signs}>
@@ -90,7 +84,7 @@ export function ResultsScreen({
     const date = results.at(-1)?.day;
     const report =
       type === 'mjoa' && date ? await tables.warningReports.get({ date, source: 'mjoa' }) : null;
-    return { results, reported: report?.signs ?? [] };
+    return { results, signs: report?.signs ?? [] };
   });
   return (
     <Screen

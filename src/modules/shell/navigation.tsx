@@ -67,7 +67,12 @@ export function Navigation({ startingTab }: { startingTab: TabName }): ReactNode
       documentTitle={{ enabled: false }}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false, animation: reduceMotion ? 'none' : 'default' }}
+        // Swiping back from anywhere, as iOS 26 does, would take over a drag on the pain slider.
+        screenOptions={{
+          headerShown: false,
+          fullScreenGestureEnabled: false,
+          animation: reduceMotion ? 'none' : 'default',
+        }}
         screenLayout={({ children }) => <ScreenBoundary>{children}</ScreenBoundary>}
       >
         <Stack.Screen name="Tabs">{() => <Tabs startingTab={startingTab} />}</Stack.Screen>

@@ -37,7 +37,10 @@ test.each(Object.entries(WORK))(
   '%s: a failure at any statement leaves the records wholly as before',
   async (_, work) => {
     const services = await servicesWith(RECORDS);
-    const everything = async () => [await services.all(), await services.store.restoreCopy.get()];
+    const everything = async () => [
+      await services.all(),
+      await services.store.restoreCopies.list(),
+    ];
     const before = await everything();
 
     for (let failAt = 1; ; failAt++) {

@@ -7,16 +7,16 @@ CREATE TABLE profile (
   disclaimerAcceptedAt TEXT NOT NULL, name TEXT, birthDate TEXT, questions TEXT NOT NULL);
 CREATE TABLE history (
   slot INTEGER PRIMARY KEY DEFAULT 1 CHECK (slot = 1), onsetDate TEXT, symptoms TEXT NOT NULL,
-  newOrWorse TEXT NOT NULL, pattern TEXT, timeOfDay TEXT NOT NULL, radiation TEXT, radiationSide TEXT,
+  pattern TEXT, timeOfDay TEXT NOT NULL, radiation TEXT, radiationSide TEXT,
   worseWith TEXT NOT NULL, betterWith TEXT NOT NULL, bloodThinners TEXT, bloodThinnersDetail TEXT,
   allergies TEXT, allergiesDetail TEXT, nicotine TEXT, priorTreatments TEXT NOT NULL,
   treatmentResults TEXT NOT NULL, earlierSurgery TEXT, earlierSurgeryDetail TEXT, goals TEXT,
-  completedSteps INTEGER NOT NULL);
+  answeredOn TEXT, completedSteps INTEGER NOT NULL);
 CREATE TABLE settings (
   slot INTEGER PRIMARY KEY DEFAULT 1 CHECK (slot = 1), reminderTime TEXT,
   readsHealth INTEGER NOT NULL, lastExportAt TEXT);
-CREATE TABLE restoreCopy (
-  slot INTEGER PRIMARY KEY DEFAULT 1 CHECK (slot = 1), savedAt TEXT NOT NULL, file TEXT NOT NULL);
+CREATE TABLE restoreCopies (
+  number INTEGER PRIMARY KEY, savedAt TEXT NOT NULL, entries INTEGER NOT NULL, file TEXT NOT NULL);
 
 CREATE TABLE journalEntries (
   date TEXT PRIMARY KEY NOT NULL, id TEXT NOT NULL, pain INTEGER NOT NULL CHECK (pain BETWEEN 0 AND 10),

@@ -17,7 +17,7 @@ test('every table but the restore copy is exported, with every column, and the t
   const records = await all();
   const tables = column(
     database,
-    `SELECT name FROM sqlite_master WHERE type = 'table' AND name != 'restoreCopy'`,
+    `SELECT name FROM sqlite_master WHERE type = 'table' AND name != 'restoreCopies'`,
   );
   expect(Object.keys(records).sort()).toEqual(tables.sort());
   for (const table of tables) {

@@ -1,5 +1,5 @@
 import { idsOf } from '@/models/labels';
-import { COLLECTIONS, restoreCopySchema, SINGLES } from '@/models/records';
+import { COLLECTIONS, RESTORE_COPIES, SINGLES } from '@/models/records';
 import type { Tables } from '@/models/store';
 import { METRICS } from '@/models/walking/metrics';
 import type { GaitSample } from '@/models/walking/records';
@@ -15,7 +15,7 @@ export function tablesOver(access: Access): Tables {
   const tables = Object.fromEntries([
     ...idsOf(COLLECTIONS).map((name) => [name, repository(name, COLLECTIONS[name], access)]),
     ...idsOf(SINGLES).map((name) => [name, single(name, SINGLES[name], access)]),
-    ['restoreCopy', single('restoreCopy', restoreCopySchema, access)],
+    ['restoreCopies', repository('restoreCopies', RESTORE_COPIES, access)],
   ]) as Tables;
 
   tables.journalEntries.chipCounts = async (kind) => {
@@ -35,6 +35,18 @@ export function tablesOver(access: Access): Tables {
       count: Number(row?.count),
       firstDate: typeof row?.first === 'string' ? row.first.slice(0, 10) : null,
     };
+  };
+
+  tables.restoreCopies.summaries = async () => {
+    const rows = await access.read(
+      'SELECT number, savedAt, entries FROM restoreCopies ORDER BY number DESC',
+      [],
+    );
+    return rows.map((row) => ({
+      number: Number(row.number),
+      savedAt: String(row.savedAt),
+      entries: Number(row.entries),
+    }));
   };
 
   tables.gaitSamples.latest = async (upTo) => {

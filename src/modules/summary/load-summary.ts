@@ -22,13 +22,13 @@ export async function loadSummary(
     medications: await tables.medications.list(),
     imaging: await tables.imaging.list(),
     events: await tables.events.list(),
-    warningReports: await tables.warningReports.list(period),
+    warningReports: await tables.warningReports.list({ from: period.from }),
     assessmentResults: await tables.assessmentResults.list({ to: period.to }),
     entries: await tables.journalEntries.list(period),
     earlierEntries: await tables.journalEntries.list(
       lastDays(lengthOf(period), addDays(period.from, -1)),
     ),
     samples: await tables.gaitSamples.list(walkingPeriod),
-    alerts: await tables.alerts.list({ from: walkingPeriod.from, to: period.to }),
+    alerts: await tables.alerts.list({ to: period.to, where: { withdrawn: false } }),
   };
 }

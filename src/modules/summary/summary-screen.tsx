@@ -11,7 +11,13 @@ import { useServices, useToday } from '@/hooks/contexts';
 import { useAction } from '@/hooks/use-action';
 import { lastDays } from '@/models/day';
 import { shareReport } from '@/models/report/share';
-import { DEFAULT_SECTIONS, SUMMARY_RANGES, SUMMARY_SECTIONS } from '@/models/summary/options';
+import {
+  consistentSections,
+  DEFAULT_SECTIONS,
+  SUMMARY_RANGES,
+  SUMMARY_SECTIONS,
+} from '@/models/summary/options';
+import { UnsavedDrafts } from '@/modules/journal';
 
 import { MissingParts } from './missing-parts';
 import { PagePreview } from './page-preview';
@@ -83,9 +89,10 @@ export function SummaryScreen(): ReactNode {
           list
           options={SUMMARY_SECTIONS}
           value={sections}
-          onChange={(next) => choose({ sections: next })}
+          onChange={(next) => choose({ sections: consistentSections(sections, next) })}
         />
       </Disclosure>
+      <UnsavedDrafts />
       <Loaded from={records}>{(data) => <MissingParts data={data} />}</Loaded>
     </ListScreen>
   );

@@ -1,4 +1,4 @@
-import { daysAgo, entryOf, recordsOf, TODAY } from '@test/records';
+import { daysAgo, entryOf, recordsOf, repeat, TODAY } from '@test/records';
 import { servicesWith } from '@test/services';
 
 import { lastDays } from '@/models/day';
@@ -8,7 +8,8 @@ import { paginate } from '@/models/report/paginate';
 import { samplePatient } from '@/models/sample/patient';
 import { DEFAULT_SECTIONS, periodOf } from '@/models/summary/options';
 import { visitSummary } from '@/models/summary/visit-summary';
-import { resetBaseline } from '@/modules/walking/record';
+import { saveResult } from '@/modules/questionnaires/results';
+import { recordReadings, resetBaseline } from '@/modules/walking/record';
 
 import { loadSummary } from './load-summary';
 
@@ -58,7 +59,7 @@ test('today left out, two pains, gaps: this morning counts, regions are apart, d
   const text = await textOf(recordsOf({ journalEntries }), { days: 7 });
   expect(text).toContain('Mean 8.5, range 8–9, 2 of 7 days logged. Latest 9 on 6 Jan 2027.');
   expect(text).toContain('lower back 2.0 (1 day); right leg 8.0 (1 day)');
-  expect(text).toContain('+4.5* from a mean of 4.0 (1 of 7 days logged)');
+  expect(text).toContain('+4.5 from a mean of 4.0 (1 of 7 days logged)');
 });
 
 test.each([null, EMPTY_HISTORY])('unanswered never prints as none, no or 0', async (history) => {
@@ -71,7 +72,7 @@ test.each(
   Object.entries({
     warningSigns: /Warning signs|Growing numbness/,
     history: /Complaint|stenosis|Physical therapy|garden\./,
-    journal: /Mean|Pain trend|Pain, 0–10|Triggers|Could walk|of pain/,
+    journal: /Mean|Pain, 0–10|Triggers|Could walk|of pain/,
     questionnaires: /ODI/,
     walking: /m\/s|baseline|walking score|walking alert|measured by phone/i,
     events: /Surgery \d|medicine change|planned/,
@@ -126,4 +127,88 @@ test('ranges start at the last visit before today, or at surgery', () => {
     ['visit', 'surgery', 'days90'].map((range) => periodOf(range, TODAY, events).from),
   ).toEqual([daysAgo(20), daysAgo(50), daysAgo(89)]);
   expect(periodOf('visit', TODAY, [])).toBeNull();
+});
+
+test('a change in pain is put forward only when both periods have enough days', async () => {
+  const entries = (earlier) =>
+    [...repeat(10, 7), ...repeat(20, null), ...repeat(earlier, 3)].flatMap((pain, days) =>
+      pain ? [entryOf(daysAgo(days), pain)] : [],
+    );
+  expect(await textOf(recordsOf({ journalEntries: entries(7) }))).toMatch(
+    /Mean pain 7.0, was 3.0.*\+4.0\*/,
+  );
+  expect(await textOf(recordsOf({ journalEntries: entries(1) }))).not.toMatch(/was 3.0|\+4.0\*/);
+});
+
+test('a recent fall in mJOA shows even when the period as a whole is better', async () => {
+  const services = await servicesWith();
+  for (const [days, legs] of [
+    [40, 1],
+    [20, 6],
+    [1, 3],
+  ]) {
+    services.today = daysAgo(days);
+    await saveResult(services, 'mjoa', [5, legs, 3, 3]);
+  }
+  expect(words(await reportOf(services))).toMatch(
+    /lower mJOA score than last time: 5 Jan 2027.*Since 17 of 18 on 17 Dec 2026: −3, worse\*. Since 12 of 18/,
+  );
+  expect(words(await reportOf(services, { sections: ['warningSigns'] }))).not.toContain('mJOA');
+});
+
+test('a past period still tells of a later surgery and warning sign', async () => {
+  const services = await servicesWith(
+    recordsOf({
+      events: [{ id: 's', type: 'surgery', date: daysAgo(10), note: null }],
+      warningReports: [{ date: daysAgo(1), source: 'check', signs: ['bladderBowel'] }],
+    }),
+  );
+  const data = await loadSummary(services.store, {
+    period: lastDays(30, daysAgo(15)),
+    today: TODAY,
+    isSample: false,
+  });
+  expect(words(visitSummary(data, DEFAULT_SECTIONS))).toMatch(
+    /10 days ago.*bowels: 5 Jan 2027 \(after this period\)/,
+  );
+});
+
+describe('walking figures', () => {
+  const USUAL = repeat(14, [1.25, 1.15]);
+  async function walked(metric, values) {
+    const services = await servicesWith();
+    const readings = values.flatMap((value, index) =>
+      value === null ? [] : [{ metric, value, day: daysAgo(values.length - index) }],
+    );
+    await recordReadings(services, readings, { openDay: null });
+    return services;
+  }
+
+  test('one day is not printed as a week', async () => {
+    const text = words(
+      await reportOf(
+        await walked('speed', [...USUAL, ...repeat(15, 0.85), ...repeat(7, null), 1.2]),
+      ),
+    );
+    expect(text).toContain('1.20 m/s, to 5 Jan 2027 1 day only');
+  });
+
+  test('an alert from before the period stays while its change goes on', async () => {
+    const text = words(
+      await reportOf(await walked('asymmetry', [...repeat(14, 3), ...repeat(45, 14)])),
+    );
+    expect(text).toContain('Alert, 24 Nov 2026: asymmetry 11.0 points above baseline');
+  });
+
+  test('two resets do not hide the original baseline', async () => {
+    const services = await walked('speed', [...USUAL, ...repeat(60, 0.8)]);
+    for (const [days, choice] of [
+      [50, 'fresh'],
+      [48, 'last14'],
+    ]) {
+      services.today = daysAgo(days);
+      await resetBaseline(services, choice);
+    }
+    expect(words(await reportOf(services))).toContain('Before it: 1.20 m/s');
+  });
 });

@@ -7,7 +7,7 @@ import { Screen } from '@/components/screen';
 import { useToday } from '@/hooks/contexts';
 import { useNavigator } from '@/hooks/use-navigator';
 import { formatDayMonth, weekdayOf, WEEKDAYS } from '@/models/day';
-import { QuickLog, RecentAdvice } from '@/modules/journal';
+import { QuickLog, RecentAdvice, UnsavedDrafts } from '@/modules/journal';
 import { LatestScores } from '@/modules/questionnaires';
 import { ExportReminder } from '@/modules/settings';
 import { ActiveAlerts, TodayWalking } from '@/modules/walking';
@@ -33,6 +33,7 @@ export function TodayScreen(): ReactNode {
     >
       <RecentAdvice />
       <QuickLog />
+      <UnsavedDrafts />
       <ActiveAlerts />
       <TodayWalking />
       <Later>

@@ -93,7 +93,7 @@ export function MeasureSummary({
       {panel.points.length > 0 && (
         <Timeline panelHeight={panelHeight} chart={{ period, panels: [panel], markers }} />
       )}
-      {norm && week && <Hint>{normSentence(metric, week.mean, norm, units)}</Hint>}
+      {norm && week?.isWeek && <Hint>{normSentence(metric, week.mean, norm, units)}</Hint>}
     </>
   );
 }

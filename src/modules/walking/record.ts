@@ -1,7 +1,7 @@
 import { addDays, type Day, localDay } from '@/models/day';
 import type { Services } from '@/models/services';
 import type { Tables } from '@/models/store';
-import { isPossible, METRICS, type Reading } from '@/models/walking/metrics';
+import { isPossible, type Metric, METRICS, type Reading } from '@/models/walking/metrics';
 import type { Alert, GaitSample } from '@/models/walking/records';
 import { reviewWalking, sampleOf } from '@/models/walking/review';
 
@@ -21,7 +21,7 @@ async function review(
   { newId }: Needs,
   now: Date,
   since: Day,
-  isHistory: boolean,
+  firstSeen: Metric[],
 ): Promise<Alert[]> {
   const stored = {
     gaitSamples: await tables.gaitSamples.list(),
@@ -29,7 +29,7 @@ async function review(
     baselineResets: await tables.baselineResets.list(),
     alerts: await tables.alerts.list(),
   };
-  const { walkingScores, baselines, alerts } = reviewWalking(stored, { now, newId, isHistory });
+  const { walkingScores, baselines, alerts } = reviewWalking(stored, { now, newId, firstSeen });
   const open = walkingScores.filter(({ day }) => day >= since);
   await tables.walkingScores.put(
     changedOnly(open, await tables.walkingScores.list({ from: since })),
@@ -71,7 +71,7 @@ async function newSamples(
 interface Occasion {
   /** The day that was not over when the readings were taken. Null for a table of completed days. */
   openDay: Day | null;
-  /** Alerts found are history rather than news. Always so for the first data. */
+  /** Alerts found are history rather than news. Always so for a measure's first data. */
   isHistory?: boolean;
 }
 
@@ -86,6 +86,7 @@ export function recordReadings(
     const today = localDay(now);
     const lastScore = await tables.walkingScores.last({ to: addDays(today, -1) });
     const changed = await newSamples(tables, readings, services.newId, openDay);
+    const known = isHistory || !lastScore ? [] : await tables.gaitSamples.latest(today);
     await tables.gaitSamples.put(changed);
 
     const completed = changed.filter(({ partial }) => !partial).map(({ day }) => day);
@@ -94,9 +95,11 @@ export function recordReadings(
       : (await tables.gaitSamples.list({ limit: 1 }))[0]?.day;
     const since = earliest([...completed, unscored ?? today]);
     if (since >= today) return [];
-    const history = isHistory || !lastScore;
-    const raised = await review(tables, services, now, since, history);
-    return history ? [] : raised.filter(({ direction }) => direction === 'worse');
+    const firstSeen = METRICS.filter((metric) => !known.some((sample) => sample.metric === metric));
+    const raised = await review(tables, services, now, since, firstSeen);
+    return raised.filter(
+      ({ metric, direction }) => direction === 'worse' && !firstSeen.includes(metric),
+    );
   });
 }
 
@@ -115,6 +118,6 @@ export function resetBaseline(services: Needs, choice: keyof typeof RESET_CHOICE
       day,
       countFrom: choice === 'fresh' ? day : addDays(day, -14),
     });
-    await review(tables, services, now, day, false);
+    await review(tables, services, now, day, []);
   });
 }

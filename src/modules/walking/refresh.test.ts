@@ -4,9 +4,11 @@ import { servicesWith } from '@test/services';
 import * as fc from 'fast-check';
 
 import { addDays, daysOf } from '@/models/day';
-import { isActive } from '@/models/walking/alerts';
+import { isActive, latestOfEachGroup } from '@/models/walking/alerts';
 import { fixedHealthSource } from '@/models/walking/fixed-source';
+import { headlineOf, readOverview, stoppedNotice } from '@/models/walking/overview';
 
+import { acknowledge } from './alerts/acknowledge';
 import { resetBaseline } from './record';
 import { loadDailyTable, refreshWalking } from './refresh';
 
@@ -173,4 +175,65 @@ test('a bad table stores nothing', async () => {
   services.files.pickText = async () => 'day,speed\n2026-03-01,1.2\n2026-03-02,fast';
   await expect(loadDailyTable(services)).rejects.toThrow('Row 3');
   expect(await services.store.gaitSamples.count()).toBe(0);
+});
+
+test('a withdrawn alert does not swallow a real fall a few days later', async () => {
+  const services = await servicesWith();
+  const [alert] = (await refreshed(services, series([...USUAL, 1, 1, 1, 1.2, 1.2, 1.2, 1.2])))
+    .alerts;
+  await services.store.alerts.put({ ...alert, acknowledged: true });
+  await refreshed(services, series([...USUAL, ...repeat(7, 1.2)]));
+  const { alerts } = await refreshed(
+    services,
+    series([...USUAL, ...repeat(4, 1.2), 0.5, 0.5, 0.5]),
+  );
+  expect(alerts.filter(isActive)).toMatchObject([{ day: daysAgo(1) }]);
+  expect(services.notifier.announceAlert).toHaveBeenCalledTimes(1);
+});
+
+test('a measure that is allowed later brings history, not news', async () => {
+  const services = await servicesWith();
+  await refreshed(services, series(repeat(50, 6000), { metric: 'steps' }));
+  const { alerts } = await refreshed(services, series([...USUAL, 1, 1, 1, ...repeat(30, 1.2)]));
+  expect(alerts.map(isActive)).toEqual([false]);
+  expect(services.notifier.announceAlert).not.toHaveBeenCalled();
+});
+
+test('“Got it” settles the group’s earlier alerts, and no other group’s', async () => {
+  const services = await servicesWith();
+  await refreshed(services, [
+    ...series([...USUAL, ...repeat(10, 1), ...repeat(8, 0.6)]),
+    ...series([...repeat(29, 2), 20, 20, 20], { metric: 'asymmetry' }),
+  ]);
+  const shown = latestOfEachGroup(await services.store.alerts.list());
+  expect(await services.store.alerts.count()).toBe(3);
+  await acknowledge(
+    services.store,
+    shown.find(({ metric }) => metric === 'speed'),
+  );
+  expect((await services.store.alerts.list()).filter(isActive)).toMatchObject([
+    { metric: 'asymmetry' },
+  ]);
+});
+
+describe('the overview', () => {
+  test('a reset does not hide that data has stopped', async () => {
+    const services = await servicesWith();
+    await refreshed(services, series([...USUAL, ...repeat(7, 0.6), ...repeat(15, null)]));
+    await resetBaseline(services, 'last14');
+    expect(stoppedNotice(await readOverview(services.store, TODAY))).toBe(
+      'No walking speed data since 21 Dec 2026. The status then was Changed.',
+    );
+  });
+
+  test('one old speed value does not keep a phone from its steps view', async () => {
+    const services = await servicesWith();
+    await refreshed(services, [
+      ...series([1.2], { endingOn: daysAgo(50) }),
+      ...series(repeat(55, 6000), { metric: 'steps' }),
+    ]);
+    expect(headlineOf(await readOverview(services.store, TODAY), 'metric').label).toBe(
+      'Steps only',
+    );
+  });
 });

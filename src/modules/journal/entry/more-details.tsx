@@ -41,6 +41,7 @@ function NerveSymptoms({ form: { control }, circumstances }: Props): ReactNode {
           label="None of these symptoms"
           role="checkbox"
           on={none}
+          disabled={!!symptoms.value?.length}
           onPress={() => choose(none ? null : [])}
         />
       </ChooseMany>

@@ -18,8 +18,8 @@ export function PainSlider({ value, onChange }: PainSliderProps): ReactNode {
       step={1}
       tapToSeek
       value={value ?? SCALES.pain.min}
-      onValueChange={(pain) => value !== null && onChange(pain)}
-      onSlidingComplete={onChange}
+      // Not `onSlidingComplete`: a cancelled touch fires that too, and would choose 0.
+      onValueChange={onChange}
       thumbTintColor={value === null ? 'transparent' : colors.accent}
       minimumTrackTintColor={value === null ? colors.outline : colors.accent}
       maximumTrackTintColor={colors.outline}

@@ -18,8 +18,10 @@ export function PainSlider({ value, onChange }: PainSliderProps): ReactNode {
       max={SCALES.pain.max}
       value={value ?? SCALES.pain.min}
       onChange={({ target }) => onChange(target.valueAsNumber)}
+      // The second half of a double tap on the screen before must not set a value.
+      onMouseDown={(event) => event.detail > 1 && event.preventDefault()}
       // Choosing 0 changes nothing, so only the click tells.
-      onClick={({ currentTarget }) => onChange(currentTarget.valueAsNumber)}
+      onClick={({ currentTarget, detail }) => detail === 1 && onChange(currentTarget.valueAsNumber)}
       style={{
         height: TARGET,
         color: value === null ? 'transparent' : colors.accent,

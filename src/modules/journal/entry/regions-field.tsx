@@ -11,6 +11,7 @@ import { BODY_REGIONS, SCALES, USUAL_REGIONS } from '@/constants/journal';
 import { useProfile } from '@/hooks/contexts';
 import { useRecords } from '@/hooks/use-records';
 import { addDays, type Day } from '@/models/day';
+import { withChip } from '@/models/journal/chips';
 import type { BodyRegion, JournalEntry } from '@/models/journal/entry';
 import { idsOf, onlyFor } from '@/models/labels';
 
@@ -81,8 +82,9 @@ export function RegionsField({ form, date }: { form: EntryControl; date: Day }):
   );
 
   function repeat(earlier: JournalEntry): void {
-    for (const name of ['regions', 'triggers', 'reliefs'] as const)
-      form.setValue(name, earlier[name]);
+    onChange([...new Set([...regions, ...earlier.regions])]);
+    for (const name of ['triggers', 'reliefs'] as const)
+      form.setValue(name, earlier[name].reduce(withChip, form.getValues(name)));
     announce('Areas, triggers and reliefs filled in');
   }
   const earlier = last.data;

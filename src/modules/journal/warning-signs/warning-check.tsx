@@ -44,7 +44,9 @@ function Checklist({ date, stored }: { date: Day; stored: Answer }): ReactNode {
     },
     { everyTap: true },
   );
+  const [lastTapped, setLastTapped] = useState<WarningSign>();
   const tick = (sign: WarningSign): void => {
+    setLastTapped(sign);
     const next = toggled(signs ?? [], sign);
     void answer.run(next.length > 0 ? next : null);
   };
@@ -65,7 +67,7 @@ function Checklist({ date, stored }: { date: Day; stored: Answer }): ReactNode {
               />
               {signs?.includes(sign) && (
                 <>
-                  <AdviceNotice signs={signs} />
+                  <AdviceNotice signs={signs} answersTap={sign === lastTapped} />
                   <Failure error={answer.error} />
                 </>
               )}
@@ -77,6 +79,7 @@ function Checklist({ date, stored }: { date: Day; stored: Answer }): ReactNode {
         text="None of these"
         role="checkbox"
         on={none}
+        disabled={!!signs?.length}
         onPress={() => answer.run(none ? null : [])}
       />
       {!signs?.length && <Failure error={answer.error} />}

@@ -13,7 +13,7 @@ test('new phone: restoring gives back every record, and restoring again doubles 
   const [name, text] = old.files.shareJson.mock.calls[0];
   const fresh = await servicesWith({ ...recordsOf(), profile: null });
   await restore(fresh, readExport(text));
-  expect(await fresh.store.restoreCopy.get()).toBeNull();
+  expect(await fresh.store.restoreCopies.count()).toBe(0);
   await restore(fresh, readExport(text));
   expect(await fresh.all()).toEqual(await old.all());
   expect(name).toBe('spine-export-2027-01-06.json');
@@ -31,9 +31,9 @@ test('a restore can be undone, and undoing loses nothing logged since', async ()
   const original = await services.all();
   await restore(services, fileOf(recordsOf()));
   await services.store.journalEntries.put(entryOf(TODAY, 9));
-  await undoRestore(services);
+  await undoRestore(services, 1);
   expect(await services.all()).toEqual(original);
-  await undoRestore(services);
+  await undoRestore(services, 2);
   expect(await services.store.journalEntries.list()).toEqual([entryOf(TODAY, 9)]);
 });
 
@@ -58,4 +58,15 @@ test('sample data and real records never mix', async () => {
     restore({ ...services, isSample: true }, fileOf(everyKindOfRecord())),
   ).rejects.toThrow('Start my own journal');
   expect(await services.store.journalEntries.count()).toBe(0);
+});
+
+test('restoring again and again keeps the five latest copies, the original among them', async () => {
+  const services = await servicesWith(everyKindOfRecord());
+  const original = await services.all();
+  for (let times = 0; times < 5; times++) await restore(services, fileOf(recordsOf()));
+  await undoRestore(services, 1);
+  expect(await services.all()).toEqual(original);
+  expect((await services.store.restoreCopies.summaries()).map(({ number }) => number)).toEqual([
+    6, 5, 4, 3, 2,
+  ]);
 });

@@ -14,19 +14,25 @@ export function lastExportNote({ lastExportAt }: Settings): string {
     : 'No export made yet';
 }
 
+/** Returns the export's time when only the user can say whether the file was saved. */
 export async function exportAll({
   store,
   files,
   now,
   isSample,
-}: Needs & Pick<Services, 'files'>): Promise<void> {
+}: Needs & Pick<Services, 'files'>): Promise<string | null> {
   const moment = now();
   const exportedAt = moment.toISOString();
   const records = await store.transaction(readRecords);
   const settings = { ...(records.settings ?? DEFAULT_SETTINGS), lastExportAt: exportedAt };
   const text = writeExport({ exportedAt, sample: isSample, records: { ...records, settings } });
-  await files.shareJson(`spine-${isSample ? 'sample' : 'export'}-${localDay(moment)}.json`, text);
+  const outcome = await files.shareJson(
+    `spine-${isSample ? 'sample' : 'export'}-${localDay(moment)}.json`,
+    text,
+  );
+  if (outcome === 'unknown') return exportedAt;
   await changeSettings(store, { lastExportAt: exportedAt });
+  return null;
 }
 
 /** Throws unless the file may replace these records. */
@@ -49,6 +55,8 @@ function withLock(records: Records, isOn: boolean, canLock: boolean): Records {
   };
 }
 
+const COPIES_KEPT = 5;
+
 /** Replaces every record in one transaction, keeping a copy of what was there. */
 export async function restore(
   { store, now, isSample, lock }: Needs & Pick<Services, 'lock'>,
@@ -59,12 +67,16 @@ export async function restore(
   await store.transaction(async (tables) => {
     const current = await readRecords(tables);
     const savedAt = now().toISOString();
-    await tables.restoreCopy.put(
-      current.profile && {
+    if (current.profile) {
+      const copies = await tables.restoreCopies.summaries();
+      for (const old of copies.slice(COPIES_KEPT - 1)) await tables.restoreCopies.remove(old);
+      await tables.restoreCopies.put({
+        number: (copies[0]?.number ?? 0) + 1,
         savedAt,
+        entries: current.journalEntries.length,
         file: writeExport({ exportedAt: savedAt, sample: isSample, records: current }),
-      },
-    );
+      });
+    }
     await replaceRecords(
       tables,
       withLock(file.records, current.profile?.lockEnabled ?? false, canLock),
@@ -73,8 +85,11 @@ export async function restore(
 }
 
 /** Itself a restore, so what was added since is kept in the copy, and undoing again brings it back. */
-export async function undoRestore(services: Needs & Pick<Services, 'lock'>): Promise<void> {
-  const copy = await services.store.restoreCopy.get();
+export async function undoRestore(
+  services: Needs & Pick<Services, 'lock'>,
+  number: number,
+): Promise<void> {
+  const copy = await services.store.restoreCopies.get({ number });
   if (!copy) throw new Problem('There is no restore to undo.');
   await restore(services, readExport(copy.file));
 }

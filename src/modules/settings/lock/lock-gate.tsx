@@ -1,11 +1,11 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/action-button';
 import { CoveredContext } from '@/components/dialog';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { useProfile } from '@/hooks/contexts';
+import { useProfile, useServices } from '@/hooks/contexts';
 
 import { useLock } from './use-lock';
 
@@ -23,12 +23,22 @@ export function LockGate({
   children: ReactNode;
 }): ReactNode {
   const { locked, away, unlock } = useLock(useProfile().lockEnabled, justSetUp);
+  const { files } = useServices();
   const [opened, setOpened] = useState(!locked);
   if (!locked && !opened) setOpened(true);
   const covered = locked || away;
   useEffect(() => {
-    if (locked) Keyboard.dismiss();
-  }, [locked]);
+    if (!locked) return undefined;
+    Keyboard.dismiss();
+    // A share sheet left open floats above the cover, so its file must go.
+    files.clearCache().catch(() => undefined);
+    // Android's Back would otherwise act on the hidden screens.
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => back.remove();
+  }, [locked, files]);
 
   return (
     <View style={styles.app}>

@@ -14,6 +14,8 @@ import type { Alert } from '@/models/walking/records';
 import { isSoonAfterSurgery } from '@/models/walking/recovery';
 import { alertMessage, alertTitle } from '@/models/walking/wording';
 
+import { acknowledge } from './acknowledge';
+
 /** `children` are further buttons. */
 export function AlertNotice({
   alert,
@@ -27,12 +29,7 @@ export function AlertNotice({
   const { store, locale } = useServices();
   const today = useToday();
   const isWorse = alert.direction === 'worse';
-  const acknowledge = useAction(() =>
-    // Read again, since a refresh may have changed the alert since it was drawn.
-    store.transaction(async (tables) =>
-      tables.alerts.put({ ...((await tables.alerts.get(alert)) ?? alert), acknowledged: true }),
-    ),
-  );
+  const gotIt = useAction(() => acknowledge(store, alert));
   return (
     <Notice
       tone={isWorse ? 'caution' : 'info'}
@@ -45,7 +42,7 @@ export function AlertNotice({
       )}
       <Wrap>
         {children}
-        {isActive(alert) && <ActionButton label="Got it" kind="raised" grow action={acknowledge} />}
+        {isActive(alert) && <ActionButton label="Got it" kind="raised" grow action={gotIt} />}
       </Wrap>
     </Notice>
   );

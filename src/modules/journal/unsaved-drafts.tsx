@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+
+import { Card } from '@/components/card';
+import { ReadFailure } from '@/components/loaded';
+import { Row } from '@/components/row';
+import { useToday } from '@/hooks/contexts';
+import { useNavigator } from '@/hooks/use-navigator';
+import { useRecords } from '@/hooks/use-records';
+import { formatNearDay } from '@/models/day';
+
+/** Someone who pressed Back may believe that they saved. A draft is in no chart or summary. */
+export function UnsavedDrafts(): ReactNode {
+  const today = useToday();
+  const navigator = useNavigator();
+  const drafts = useRecords(['drafts'], async (tables) =>
+    (await tables.entryDrafts.list({ newestFirst: true, limit: 3 })).map(({ date }) => date),
+  );
+  return (
+    <>
+      <ReadFailure of={drafts} />
+      {!!drafts.data?.length && (
+        <Card rows>
+          {drafts.data.map((date) => (
+            <Row
+              key={date}
+              icon="edit"
+              color="caution"
+              title="Finish your unsaved entry"
+              detail={formatNearDay(date, today)}
+              onPress={() => navigator.navigate('Entry', { date })}
+            />
+          ))}
+        </Card>
+      )}
+    </>
+  );
+}
