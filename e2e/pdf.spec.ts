@@ -28,7 +28,7 @@ function stepsOnly() {
     ({ metric, day }) => metric === 'steps' && (day < daysAgo(20) || day > daysAgo(15)),
   );
   let ids = 0;
-  const walking = reviewWalking(recordsOf({ gaitSamples }), {
+  const walking = reviewWalking(recordsOf({ readings: gaitSamples }), {
     now: localInstant(TODAY),
     newId: () => `${++ids}`,
     firstSeen: ['steps'],

@@ -18,6 +18,34 @@
       #root {
         display: flex;
       }
+      /* React Native's defaults, at no specificity so that any style overrides them. */
+      :where(.box) {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-items: stretch;
+        align-content: flex-start;
+        position: relative;
+        box-sizing: border-box;
+        min-width: 0;
+        min-height: 0;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+        text-align: start;
+      }
+      :where(.words) {
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(button:enabled) {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      button:enabled:active {
+        opacity: 0.6;
+      }
       #announcements {
         position: fixed;
         top: 0;

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
 
+import { Box } from './primitives';
 import { Text } from './text';
 
 const styles = StyleSheet.create({
@@ -13,15 +14,15 @@ const styles = StyleSheet.create({
 
 export function Bullets({ items, numbered }: { items: string[]; numbered?: boolean }): ReactNode {
   return (
-    <View role="list" style={styles.list}>
+    <Box role="list" style={styles.list}>
       {items.map((item, index) => (
-        <View key={item} role="listitem" accessible style={styles.item}>
+        <Box key={item} role="listitem" accessible style={styles.item}>
           <Text variant="strong" style={styles.mark}>
             {numbered ? `${index + 1}.` : '•'}
           </Text>
           <Text>{item}</Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

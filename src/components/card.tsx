@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme/use-theme';
 
+import { Box } from './primitives';
 import { Text } from './text';
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -28,9 +28,9 @@ export function Card({
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View style={[styles.card, rows && styles.rows]}>
+    <Box style={[styles.card, rows && styles.rows]}>
       {title && <Text variant="heading">{title}</Text>}
       {children}
-    </View>
+    </Box>
   );
 }

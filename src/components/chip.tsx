@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme/use-theme';
 
 import { Icon } from './icon';
+import { Box } from './primitives';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -92,8 +93,8 @@ export function ChipGroup({
 }): ReactNode {
   const styles = useStyles();
   return (
-    <View role={role} aria-label={label} style={column ? styles.column : styles.group}>
+    <Box role={role} aria-label={label} style={column ? styles.column : styles.group}>
       {children}
-    </View>
+    </Box>
   );
 }

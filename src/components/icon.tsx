@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
-import { Text } from 'react-native';
 
 import { ICON_FONT, ICONS } from '@/constants/icons';
 import type { ColorName } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme/use-theme';
+
+import { Words } from './primitives';
 
 export type IconName = keyof typeof ICONS;
 
@@ -19,10 +20,8 @@ export function Icon({
 }): ReactNode {
   const { colors } = useTheme();
   return (
-    <Text
+    <Words
       aria-hidden
-      allowFontScaling={false}
-      selectable={false}
       style={{
         fontFamily: ICON_FONT,
         fontSize: size,
@@ -32,6 +31,6 @@ export function Icon({
       }}
     >
       {String.fromCodePoint(ICONS[name])}
-    </Text>
+    </Words>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { SPACE } from '@/constants/theme';
+
+import { Box } from './primitives';
 
 interface Props {
   children: ReactNode;
@@ -16,19 +18,19 @@ const styles = StyleSheet.create({
 });
 
 export function Stack({ children }: Props): ReactNode {
-  return <View style={styles.stack}>{children}</View>;
+  return <Box style={styles.stack}>{children}</Box>;
 }
 
 /** Side by side while there is room. */
 export function Wrap({ children, spread }: Props & { spread?: boolean }): ReactNode {
-  return <View style={[styles.wrap, spread && styles.spread]}>{children}</View>;
+  return <Box style={[styles.wrap, spread && styles.spread]}>{children}</Box>;
 }
 
 /** Always side by side. */
 export function Inline({ children }: Props): ReactNode {
-  return <View style={styles.inline}>{children}</View>;
+  return <Box style={styles.inline}>{children}</Box>;
 }
 
 export function Fill({ children }: Props): ReactNode {
-  return <View style={styles.fill}>{children}</View>;
+  return <Box style={styles.fill}>{children}</Box>;
 }

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 
 import { type ColorName, RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/theme/use-theme';
@@ -8,6 +8,7 @@ import { joined } from '@/models/words';
 import { announce } from './announce';
 import { Icon, type IconName } from './icon';
 import { Inline } from './layout';
+import { Box } from './primitives';
 import { Text } from './text';
 
 const TONES = {
@@ -42,7 +43,7 @@ export function Notice({ tone = 'info', title, text, urgent, children }: Props):
   }, [urgent, title, text]);
 
   return (
-    <View style={[styles.notice, styles[tone]]} role={urgent ? 'alert' : undefined}>
+    <Box style={[styles.notice, styles[tone]]} role={urgent ? 'alert' : undefined}>
       <Inline>
         {!isLargeText && <Icon name={icon} color={ink} />}
         {title ? (
@@ -55,7 +56,7 @@ export function Notice({ tone = 'info', title, text, urgent, children }: Props):
       </Inline>
       {!!title && !!text && <Text>{text}</Text>}
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { SPACE, TARGET } from '@/constants/theme';
 import { themedStyles, useTheme } from '@/hooks/theme/use-theme';
 import { joined } from '@/models/words';
 
 import { Chip } from './chip';
+import { Box } from './primitives';
 import { Hint } from './text';
 
 interface Props {
@@ -49,8 +49,8 @@ export function Scale({
   const sixFit = !isLargeText && cardWidth >= 6 * TARGET + 5 * GAP;
   const size = styles[numbers.length === 5 ? 5 : sixFit ? 6 : 4];
   return (
-    <View style={styles.scale}>
-      <View role="radiogroup" aria-label={name} style={styles.numbers}>
+    <Box style={styles.scale}>
+      <Box role="radiogroup" aria-label={name} style={styles.numbers}>
         {numbers.map((number) => (
           <Chip
             key={number}
@@ -62,12 +62,12 @@ export function Scale({
             style={size}
           />
         ))}
-      </View>
+      </Box>
       {children}
-      <View style={styles.ends} aria-hidden>
+      <Box style={styles.ends} aria-hidden>
         <Hint>{`${min} ${low}`}</Hint>
         <Hint>{`${max} ${high}`}</Hint>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { RADIUS, SPACE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme/use-theme';
 import { idsOf } from '@/models/labels';
 
+import { Box } from './primitives';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -42,7 +42,7 @@ export function Segments<Id extends string>({
 }: Props<Id>): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" aria-label={label} style={styles.track}>
+    <Box role="tablist" aria-label={label} style={styles.track}>
       {idsOf(options).map((id) => (
         <Touchable
           key={id}
@@ -57,6 +57,6 @@ export function Segments<Id extends string>({
           </Text>
         </Touchable>
       ))}
-    </View>
+    </Box>
   );
 }

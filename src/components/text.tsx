@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextStyle } from 'react-native';
+import type { TextStyle } from 'react-native';
 
 import { type ColorName, FONTS, TYPE } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme/use-theme';
 import { idsOf } from '@/models/labels';
+
+import { Words } from './primitives';
 
 type Variant = keyof typeof TYPE;
 
@@ -45,15 +47,13 @@ const useColors = themedStyles(
 export function Text({ children, variant = 'body', color = 'text', style }: Props): ReactNode {
   const level = HEADING_LEVELS[variant];
   return (
-    <NativeText
+    <Words
       style={[useVariants()[variant], useColors()[color], style]}
-      // Scaled above instead: Android would not cap the line height along with the size.
-      allowFontScaling={false}
 
       {...(level && { role: 'heading', 'aria-level': level })}
     >
       {children}
-    </NativeText>
+    </Words>
   );
 }
 

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { Pressable, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { TARGET } from '@/constants/theme';
 
-import { isSecondTap } from './second-tap';
-import { spaceKeyProps } from './space-key';
+import { Press } from './primitives';
 
 interface Props {
   /** What a screen reader says. */
@@ -23,11 +22,10 @@ interface Props {
 
 const styles = StyleSheet.create({
   target: { minHeight: TARGET, minWidth: TARGET },
-  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.45 },
 });
 
-/** Everything that can be pressed: named, at least 44 points each way, and visibly pressed. */
+/** Everything that can be pressed: named, and at least 44 points each way. */
 export function Touchable({
   label,
   onPress,
@@ -40,22 +38,17 @@ export function Touchable({
   style,
 }: Props): ReactNode {
   return (
-    <Pressable
+    <Press
       role={role}
       aria-label={label}
       aria-expanded={expanded}
+      aria-selected={role === 'tab' ? !!on : undefined}
+      aria-checked={role === 'tab' || role === 'button' ? undefined : !!on}
       disabled={disabled}
-      onPress={(event) => (repeatable || !isSecondTap(event)) && onPress()}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
-      {...(role !== 'button' && { [role === 'tab' ? 'aria-selected' : 'aria-checked']: !!on })}
-      {...(role !== 'button' && !disabled && spaceKeyProps(onPress))}
+      onPress={(isSecondTap) => (repeatable || !isSecondTap) && onPress()}
+      style={[styles.target, style, disabled && styles.disabled]}
     >
       {children}
-    </Pressable>
+    </Press>
   );
 }

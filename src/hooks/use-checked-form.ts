@@ -6,19 +6,19 @@ import type { Action } from '@/models/progress';
 
 import { useAction } from './use-action';
 
-/** The form is typed by what it holds. The schema's output reaches `save` through `useSubmit`. */
 export interface CheckedForm<Input extends FieldValues, Output> extends UseFormReturn<Input> {
-  readonly output?: Output;
+  schema: z.ZodType<Output, Input>;
 }
 
 export function useCheckedForm<Input extends FieldValues, Output>(
   schema: z.ZodType<Output, Input>,
   initial: Partial<Input>,
 ): CheckedForm<Input, Output> {
-  return useForm({
+  const form = useForm<Input>({
     resolver: zodResolver(schema as unknown as z.ZodType<Input, Input>),
     defaultValues: initial as DefaultValues<Input>,
   });
+  return { ...form, schema };
 }
 
 /** A failed check is repeated beside the button, since its field may be scrolled out of view. */
@@ -26,9 +26,11 @@ export function useSubmit<Input extends FieldValues, Output>(
   form: CheckedForm<Input, Output>,
   save: (values: Output) => Promise<unknown>,
 ): Action {
-  const action = useAction(() =>
-    form.handleSubmit((values) => save(values as unknown as Output))(),
-  );
+  const action = useAction(() => {
+    const { success, data } = form.schema.safeParse(form.getValues());
+    // The form's own submit redraws every field, so it runs only when there are errors to show.
+    return success ? save(data) : form.handleSubmit(() => undefined)();
+  });
   const [invalid] = Object.values(form.formState.errors);
   if (!invalid) return action;
   const cause =

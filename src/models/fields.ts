@@ -5,6 +5,9 @@ import { MAX_CHIPS, TEXT_LIMITS } from '@/constants/limits';
 import type { Day } from './day';
 import { grouped } from './words';
 
+// Compiling each schema costs more at start-up than it saves, and Hermes compiles slowly.
+z.config({ jitless: true });
+
 export const idField = z.string().min(1).max(TEXT_LIMITS.name);
 export const instantField = z.iso.datetime();
 

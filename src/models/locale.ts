@@ -31,6 +31,6 @@ export function localeFor({ region, measurementSystem, firstWeekday }: DeviceLoc
   return {
     units: system === 'us' ? 'imperial' : 'metric',
     paper: LETTER_REGIONS.includes(region ?? '') ? 'letter' : 'a4',
-    firstWeekday: firstWeekday ? firstWeekday - 1 : 1,
+    firstWeekday: firstWeekday ? firstWeekday - 1 : Number(region !== 'US' && region !== 'CA'),
   };
 }

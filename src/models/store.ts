@@ -15,6 +15,7 @@ import {
   SINGLES,
 } from './records';
 import { DEFAULT_SETTINGS, type Settings } from './settings';
+import type { Reading } from './walking/metrics';
 import type { GaitSample } from './walking/records';
 
 export interface Filter<Row> {
@@ -60,6 +61,8 @@ export type Tables = { [Name in CollectionName]: Repository<RecordOf<Name>, KeyO
   gaitSamples: {
     /** Each measure's latest sample on or before a day. */
     latest(upTo: Day): Promise<GaitSample[]>;
+    /** Every value of a completed day, for the rules. Far cheaper than `list` over years. */
+    completed(): Promise<Reading[]>;
   };
 };
 

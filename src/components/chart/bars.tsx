@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { TYPE } from '@/constants/theme';
 import { useTheme } from '@/hooks/theme/use-theme';
 import { type BarChart, layOutBars } from '@/models/charts/bar-chart';
 
+import { Box } from '../primitives';
 import { Canvas } from './canvas';
 
 /** Fills a card. */
@@ -12,12 +12,12 @@ export function Bars(chart: BarChart): ReactNode {
   const { colors, cardWidth, textScale } = useTheme();
   const drawing = layOutBars(chart, { width: cardWidth, labelSize: TYPE.small.size * textScale });
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={`Bar chart. ${chart.bars.map(({ label }) => label).join('. ')}.`}
     >
       <Canvas drawing={drawing} palette={colors} />
-    </View>
+    </Box>
   );
 }

@@ -40,7 +40,10 @@ export function samplePatient(today: Day, dayCount = SAMPLE_DAYS): Records {
     sampleOf(reading, newId(), reading.day === today),
   );
   const unjudged = { gaitSamples, baselines: [], baselineResets: [], alerts: [] };
-  const walking = reviewWalking(unjudged, { now: localInstant(today), newId, firstSeen: METRICS });
+  const walking = reviewWalking(
+    { ...unjudged, readings: gaitSamples },
+    { now: localInstant(today), newId, firstSeen: METRICS },
+  );
 
   return {
     ...unjudged,

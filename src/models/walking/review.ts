@@ -1,3 +1,5 @@
+import { extent } from 'd3-array';
+
 import { MEASURES } from '@/constants/walking';
 
 import { addDays, localDay } from '../day';
@@ -17,15 +19,16 @@ export function sampleOf(
 
 /** The scores, baselines and alerts that follow from the samples, up to yesterday. `firstSeen` are the measures whose history has only just arrived. */
 export function reviewWalking(
-  stored: Pick<Records, 'gaitSamples' | 'baselines' | 'baselineResets' | 'alerts'>,
+  stored: Pick<Records, 'baselines' | 'baselineResets' | 'alerts'> & { readings: Reading[] },
   { now, newId, firstSeen }: { now: Date; newId: () => string; firstSeen: readonly Metric[] },
 ): Pick<Records, 'walkingScores' | 'baselines' | 'alerts'> {
   const today = localDay(now);
   const yesterday = addDays(today, -1);
-  const readings = stored.gaitSamples.filter((sample) => !sample.partial && sample.day < today);
+  const readings = stored.readings.filter(({ day }) => day < today);
+  const [first = today, last = today] = extent(readings, ({ day }) => day);
   const { scores, baselines, alerts } = judgeWalking({
     readings,
-    period: { from: readings[0]?.day ?? today, to: yesterday },
+    period: { from: first, to: yesterday },
     baselines: stored.baselines,
     resets: stored.baselineResets,
   });
@@ -33,7 +36,7 @@ export function reviewWalking(
   const judged = stored.alerts.filter(({ day }) => day < today);
   // Measured to the last day with data: silence is not recovery.
   const isOver = ({ metric, episodeEnds }: RaisedAlert): boolean =>
-    firstSeen.includes(metric) && episodeEnds <= readings.at(-1)!.day;
+    firstSeen.includes(metric) && episodeEnds <= last;
   return {
     walkingScores: scores,
     baselines,

@@ -1,13 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { getCalendars, getLocales } from 'expo-localization';
 
 import { noMedicationLookup } from '@/models/absent-devices';
-import { localeFor } from '@/models/locale';
 import type { Devices } from '@/models/services';
 
 import { files } from './files';
 import { health } from './health';
+import { deviceLocale } from './locale';
 import { lock } from './lock';
 import { notifier } from './notifier';
 import { places } from './places';
@@ -15,15 +14,10 @@ import { printer } from './printer';
 import { followTimeZone } from './time-zone';
 
 export function createDevices(): Devices {
-  const [{ regionCode, measurementSystem }] = getLocales();
   return {
     now: () => new Date(),
     newId: () => randomUUID(),
-    locale: localeFor({
-      region: regionCode,
-      measurementSystem,
-      firstWeekday: getCalendars()[0].firstWeekday,
-    }),
+    locale: deviceLocale(),
     files,
     health: followTimeZone(health),
     lock,

@@ -1,9 +1,9 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
 
 import { IconButton } from '@/components/button';
 import { Fill, Inline, Wrap } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
+import { Box } from '@/components/primitives';
 import { Hint, Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { PAIN_SHADES, RADIUS, SPACE, TARGET } from '@/constants/theme';
@@ -114,13 +114,13 @@ export function Calendar(): ReactNode {
       </Inline>
       <Loaded from={pains}>
         {(painOn) => (
-          <View style={styles.grid}>
+          <Box style={styles.grid}>
             {WEEKDAYS.map((_, column) => (
-              <View key={column} aria-hidden style={styles.cell}>
+              <Box key={column} aria-hidden style={styles.cell}>
                 <Text variant="dayOfMonth" color="muted">
                   {WEEKDAYS[(column + firstWeekday) % 7]?.slice(0, 2)}
                 </Text>
-              </View>
+              </Box>
             ))}
             {weeksOf(month, firstWeekday)
               .flat()
@@ -134,20 +134,20 @@ export function Calendar(): ReactNode {
                     onPress={() => navigator.navigate('Entry', { date })}
                   />
                 ) : (
-                  <View key={index} style={styles.cell} />
+                  <Box key={index} style={styles.cell} />
                 ),
               )}
-          </View>
+          </Box>
         )}
       </Loaded>
       <Wrap>
         <Hint>Pain</Hint>
         {PAIN_SHADES.map(({ label, fill, text }) => (
-          <View key={label} style={[styles.swatch, { backgroundColor: fill }]}>
+          <Box key={label} style={[styles.swatch, { backgroundColor: fill }]}>
             <Text variant="small" style={{ color: text }}>
               {label}
             </Text>
-          </View>
+          </Box>
         ))}
       </Wrap>
       <Hint>Tap a day to fill it in or change it.</Hint>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/primitives';
 import { Text } from '@/components/text';
 import { PAIN_SHADES, TARGET } from '@/constants/theme';
 import { themedStyles } from '@/hooks/theme/use-theme';
@@ -22,10 +22,10 @@ const useStyles = themedStyles(() => ({
 export function PainBadge({ pain }: { pain: number }): ReactNode {
   const { fill, text } = shadeOf(pain);
   return (
-    <View style={[useStyles().badge, { backgroundColor: fill }]}>
+    <Box style={[useStyles().badge, { backgroundColor: fill }]}>
       <Text variant="figure" style={{ color: text }}>
         {pain}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -9,7 +9,7 @@ import type { Tables } from '@/models/store';
 import type { WarningSign } from '@/models/warning-signs';
 
 /** About a screenful. */
-export const FIRST_DAYS = 7;
+export const FIRST_DAYS = 6;
 
 export interface JournalDay {
   date: Day;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
+import { Box } from '@/components/primitives';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { SPACE } from '@/constants/theme';
@@ -26,7 +26,7 @@ export function SampleBanner(): ReactNode {
   const styles = useStyles();
   const { leaveSample } = useSession();
   return (
-    <View style={styles.banner}>
+    <Box style={styles.banner}>
       <Text variant="banner" color="onAccent">
         Sample data
       </Text>
@@ -35,6 +35,6 @@ export function SampleBanner(): ReactNode {
           {LEAVE}
         </Text>
       </Touchable>
-    </View>
+    </Box>
   );
 }

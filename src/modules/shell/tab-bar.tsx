@@ -1,8 +1,8 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { Icon, type IconName } from '@/components/icon';
+import { Box } from '@/components/primitives';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { RADIUS } from '@/constants/theme';
@@ -32,7 +32,7 @@ const useStyles = themedStyles(({ colors }) => ({
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const styles = useStyles();
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Box role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
         const on = index === state.index;
         return (
@@ -44,15 +44,15 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             onPress={() => navigation.navigate(name)}
             style={styles.tab}
           >
-            <View style={[styles.pill, on && styles.on]}>
+            <Box style={[styles.pill, on && styles.on]}>
               <Icon name={ICONS[name as TabName]} color={on ? 'onAccent' : 'muted'} />
-            </View>
+            </Box>
             <Text variant="tab" color={on ? 'accent' : 'muted'}>
               {name}
             </Text>
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }

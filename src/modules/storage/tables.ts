@@ -1,7 +1,7 @@
 import { idsOf } from '@/models/labels';
 import { COLLECTIONS, RESTORE_COPIES, SINGLES } from '@/models/records';
 import type { Tables } from '@/models/store';
-import { METRICS } from '@/models/walking/metrics';
+import { type Metric, METRICS } from '@/models/walking/metrics';
 import type { GaitSample } from '@/models/walking/records';
 
 import { type Access, codecOf, repository, single } from './repository';
@@ -55,6 +55,21 @@ export function tablesOver(access: Access): Tables {
       METRICS.flatMap((metric) => [metric, upTo]),
     );
     return rows.map(codecOf<GaitSample>('gaitSamples', COLLECTIONS.gaitSamples.schema).fromRow);
+  };
+  // A row for each measure rather than each day. The rules themselves skip anything impossible.
+  tables.gaitSamples.completed = async () => {
+    const rows = await access.read(
+      'SELECT metric, json_group_array(day) AS days, json_group_array(value) AS amounts FROM gaitSamples WHERE NOT partial GROUP BY metric',
+      [],
+    );
+    return rows.flatMap((row) => {
+      const values = JSON.parse(String(row.amounts)) as number[];
+      return (JSON.parse(String(row.days)) as string[]).map((day, index) => ({
+        metric: row.metric as Metric,
+        day,
+        value: values[index]!,
+      }));
+    });
   };
   return tables;
 }

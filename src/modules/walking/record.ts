@@ -24,7 +24,7 @@ async function review(
   firstSeen: Metric[],
 ): Promise<Alert[]> {
   const stored = {
-    gaitSamples: await tables.gaitSamples.list(),
+    readings: await tables.gaitSamples.completed(),
     baselines: await tables.baselines.list(),
     baselineResets: await tables.baselineResets.list(),
     alerts: await tables.alerts.list(),

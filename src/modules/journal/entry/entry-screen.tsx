@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import { ActionButton } from '@/components/action-button';
 import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { ConfirmButton, DeleteButton, DiscardDialog } from '@/components/dialog';
 import { FormText } from '@/components/form-fields';
+import { Later } from '@/components/later';
 import { Failure, Notice } from '@/components/notice';
 import { OnceLoaded, Screen } from '@/components/screen';
 import { Hint } from '@/components/text';
@@ -22,14 +23,40 @@ import { MoreDetails } from './more-details';
 import { PainField } from './pain-field';
 import { RegionsField } from './regions-field';
 import { ScaleField } from './scale-field';
-import { type EntryStart, useEntryForm } from './use-entry-form';
+import { type EntryControl, type EntryStart, useEntryForm } from './use-entry-form';
+
+/** Each field follows the form by itself, so saving need not draw them all again. */
+const Questions = memo(function Questions({
+  form,
+  date,
+  circumstances,
+}: Pick<EntryStart, 'date' | 'circumstances'> & { form: EntryControl }): ReactNode {
+  const { control } = form;
+  return (
+    <>
+      <Card>
+        <PainField control={control} />
+        <RegionsField form={form} date={date} />
+        <ScaleField control={control} name="sleep" label="Last night’s sleep" spoken="Sleep" />
+      </Card>
+      <Later>
+        <ChipsCard control={control} />
+        <Card>
+          <ScaleField control={control} name="mood" label="Mood" spoken="Mood" />
+          <FormText control={control} name="note" label="Note" multiline limit={TEXT_LIMITS.note} />
+        </Card>
+        <MoreDetails form={form} circumstances={circumstances} />
+        <WarningCheck date={date} />
+      </Later>
+    </>
+  );
+});
 
 function EntryEditor({ title, ...start }: EntryStart & { title: string }): ReactNode {
   const { date, entry, draft, circumstances } = start;
   const today = useToday();
   const navigator = useNavigator();
   const { form, save, remove, discard, draftError, leaving } = useEntryForm(start);
-  const { control } = form;
   const yesterday = date === today && (
     <Button
       label="Yesterday"
@@ -50,35 +77,27 @@ function EntryEditor({ title, ...start }: EntryStart & { title: string }): React
       }
     >
       {draft && <Hint>Your unsaved draft is back. Save it to add it to your journal.</Hint>}
-      <Card>
-        <PainField control={control} />
-        <RegionsField form={form} date={date} />
-        <ScaleField control={control} name="sleep" label="Last night’s sleep" spoken="Sleep" />
-      </Card>
-      <ChipsCard control={control} />
-      <Card>
-        <ScaleField control={control} name="mood" label="Mood" spoken="Mood" />
-        <FormText control={control} name="note" label="Note" multiline limit={TEXT_LIMITS.note} />
-      </Card>
-      <MoreDetails form={form} circumstances={circumstances} />
-      <WarningCheck date={date} />
-      {draft && (
-        <ConfirmButton
-          label="Discard draft"
-          title="Discard this draft?"
-          text="The changes that you have not saved will be lost."
-          confirmLabel="Discard"
-          destructive
-          action={discard}
-        />
-      )}
-      {entry && (
-        <DeleteButton
-          what="entry"
-          text="It will leave your charts and summaries. This cannot be undone."
-          action={remove}
-        />
-      )}
+      <Questions form={form} date={date} circumstances={circumstances} />
+      <Later>
+        {' '}
+        {draft && (
+          <ConfirmButton
+            label="Discard draft"
+            title="Discard this draft?"
+            text="The changes that you have not saved will be lost."
+            confirmLabel="Discard"
+            destructive
+            action={discard}
+          />
+        )}
+        {entry && (
+          <DeleteButton
+            what="entry"
+            text="It will leave your charts and summaries. This cannot be undone."
+            action={remove}
+          />
+        )}
+      </Later>
       <DiscardDialog of={leaving} />
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 
 import { announce } from '@/components/announce';
@@ -14,7 +14,7 @@ import { type Circumstances, fileReport, signsOf } from '@/models/warning-signs'
 
 import { deleteEntry, discardDraft, saveEntry } from '../entries';
 
-export type EntryControl = UseFormReturn<EntryForm>;
+export type EntryControl = Pick<UseFormReturn<EntryForm>, 'control' | 'getValues' | 'setValue'>;
 
 export interface EntryStart {
   date: Day;
@@ -36,6 +36,7 @@ interface EntryEditing {
 export function useEntryForm({ date, entry, draft, circumstances }: EntryStart): EntryEditing {
   const services = useServices();
   const [initial] = useState(() => openingForm(entry, draft));
+  const lastDrafted = useRef(JSON.stringify(initial));
   const finished = useRef(false);
   const reported = useRef(String(signsOf(initial.newOrWorse, circumstances)));
 
@@ -81,19 +82,12 @@ export function useEntryForm({ date, entry, draft, circumstances }: EntryStart):
       void keepDraft.run(values);
     lastDrafted.current = JSON.stringify(values);
   });
-  const lastDrafted = useRef(JSON.stringify(initial));
+  const { control, getValues, setValue, subscribe } = form;
   useEffect(
-    () =>
-      form.subscribe({ formState: { values: true }, callback: ({ values }) => onChange(values) }),
-    [form],
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => onChange(values) }),
+    [subscribe],
   );
+  const fields = useMemo(() => ({ control, getValues, setValue }), [control, getValues, setValue]);
 
-  return {
-    form,
-    save,
-    remove,
-    discard,
-    draftError: keepDraft.error,
-    leaving,
-  };
+  return { form: fields, save, remove, discard, draftError: keepDraft.error, leaving };
 }

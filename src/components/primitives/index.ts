@@ -1,0 +1,1 @@
+export { Box, Press, Words } from './primitives';
