@@ -1,4 +1,1 @@
-module.exports = {
-  presets: ['babel-preset-expo'],
-  env: { test: { plugins: ['@babel/plugin-transform-dynamic-import'] } },
-};
+module.exports = { presets: ['babel-preset-expo'] };

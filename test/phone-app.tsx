@@ -56,6 +56,12 @@ export const tick = (name) => tap('checkbox', name);
 export const tab = (name) => tap('tab', name);
 export const flip = (name) => tap('switch', name);
 
+/** Opens a row of the More tab. */
+export async function more(row) {
+  await tab('More');
+  await press(new RegExp(`^${row}`));
+}
+
 export async function type(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await settle();

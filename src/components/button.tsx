@@ -10,7 +10,7 @@ import { Touchable } from './touchable';
 interface Props {
   label: string;
   onPress(): void;
-  kind?: 'primary' | 'secondary' | 'raised' | 'plain' | 'bar' | 'danger';
+  kind?: 'primary' | 'secondary' | 'raised' | 'plain' | 'bar' | 'danger' | 'plainDanger';
   /** Shares the width of its row. */
   grow?: boolean;
   icon?: IconName;
@@ -26,6 +26,7 @@ const INKS = {
   plain: 'accent',
   bar: 'accent',
   danger: 'danger',
+  plainDanger: 'danger',
 } satisfies Record<string, ColorName>;
 
 const useStyles = themedStyles(({ colors }) => ({
@@ -44,6 +45,7 @@ const useStyles = themedStyles(({ colors }) => ({
   raised: { backgroundColor: colors.surface },
   plain: { paddingHorizontal: SPACE.xs },
   bar: { paddingHorizontal: SPACE.xs },
+  plainDanger: { paddingHorizontal: SPACE.xs },
   grow: { flexGrow: 1 },
   danger: { backgroundColor: colors.dangerSoft },
   label: { textAlign: 'center' },

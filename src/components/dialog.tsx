@@ -33,7 +33,7 @@ const useStyles = themedStyles(({ colors }) => ({
   box: { width: '100%', maxWidth: COLUMN_WIDTH - 2 * SPACE.lg },
 }));
 
-export function Dialog({
+function Dialog({
   of,
   title,
   text,
@@ -68,7 +68,7 @@ export function Dialog({
   );
 }
 
-/** A button that asks first. */
+/** A button that asks first. With `about` it is one of a list, and is drawn more quietly. */
 export function ConfirmButton({
   label,
   about,
@@ -87,7 +87,7 @@ export function ConfirmButton({
       <Button
         label={label}
         about={about}
-        kind={wording.destructive ? 'danger' : 'secondary'}
+        kind={wording.destructive ? (about ? 'plainDanger' : 'danger') : 'secondary'}
         onPress={() => setAsking(!action.busy)}
       />
       <Dialog of={{ asking, confirm, cancel }} {...wording} />

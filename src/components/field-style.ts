@@ -8,6 +8,7 @@ export const useFieldStyles = themedStyles(({ colors, textScale }) => ({
     paddingVertical: 10,
     justifyContent: 'center',
     borderWidth: 1,
+    borderStyle: 'solid',
     borderRadius: RADIUS.field,
     borderColor: colors.outline,
     backgroundColor: colors.surface,

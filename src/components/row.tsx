@@ -44,7 +44,7 @@ export function Row({ title, detail, onPress, icon, color, flush, badge }: Props
     >
       {badge?.view ?? (icon && !isLargeText && <Icon name={icon} color={color ?? 'accent'} />)}
       <Fill>
-        <Text variant="strong" color={color}>
+        <Text variant="strong" color={color ?? (isLargeText ? 'accent' : 'text')}>
           {title}
         </Text>
         {!!detail && (
@@ -53,7 +53,7 @@ export function Row({ title, detail, onPress, icon, color, flush, badge }: Props
           </Text>
         )}
       </Fill>
-      {!(isLargeText && badge) && <Icon name="forward" color="muted" size={18} />}
+      {!isLargeText && <Icon name="forward" color="muted" size={18} />}
     </Touchable>
   );
 }

@@ -8,7 +8,7 @@ import { dayField, instantField, oneOf, optionalText, pastDayField, requiredText
 
 export const profileSchema = z.object({
   birthYear: z.int().min(1900).max(2200),
-  sex: oneOf(SEXES, 'Choose one. It is used to compare your walking with your age group.'),
+  sex: oneOf(SEXES, 'Choose an answer for sex.'),
   region: oneOf(SPINE_REGIONS, 'Choose the part of your spine that troubles you most.'),
   conditions: z.array(oneOf(CONDITIONS)),
   lockEnabled: z.boolean(),

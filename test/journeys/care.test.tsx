@@ -1,6 +1,7 @@
 import {
   choose,
   flip,
+  more,
   phone,
   press,
   restart,
@@ -16,10 +17,6 @@ import { daysAgo, providerOf, TODAY } from '@test/records';
 import { Platform } from 'react-native';
 
 const isIos = Platform.OS === 'ios';
-async function more(row) {
-  await tab('More');
-  await press(new RegExp(`^${row}`));
-}
 
 describe('history', () => {
   test('each step is saved, the wizard resumes, and typed words become a chip', async () => {

@@ -1,5 +1,6 @@
 import {
   choose,
+  more,
   phone,
   press,
   restart,
@@ -16,10 +17,6 @@ import { Platform } from 'react-native';
 
 import * as findings from '@/models/journal/findings';
 
-async function more(row) {
-  await tab('More');
-  await press(new RegExp(`^${row}`));
-}
 async function deleteAll() {
   await more('Delete all data');
   await type('Type DELETE to confirm', 'DELETE');

@@ -2,9 +2,7 @@
 export const Canvas = 'SkiaCanvas';
 export const Group = 'SkiaGroup';
 export const Path = 'SkiaPath';
-export const Text = 'SkiaText';
 export const DashPathEffect = 'SkiaDash';
-export const useFont = (): null => null;
 
 export const Marker = 'MapMarker';
 export default 'MapView';

@@ -1,20 +1,56 @@
-import { Canvas as SkiaCanvas, useFont } from '@shopify/react-native-skia';
+import { Canvas as SkiaCanvas } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { FONTS } from '@/constants/theme';
 
-import { FONT_FILES } from '../font-files';
+import { Words } from '../primitives';
 import type { CanvasProps } from './canvas.types';
 import { SkiaMarks } from './skia-marks';
 
+const ALIGNMENTS = {
+  start: { textAlign: 'left', shift: 0 },
+  middle: { textAlign: 'center', shift: 0.5 },
+  end: { textAlign: 'right', shift: 1 },
+} as const;
+
+/** Labels are the phone's own text: Skia has no fallback typeface for chips in other scripts. */
 export function Canvas({
   drawing: { width, height, labelSize, marks },
   palette,
 }: CanvasProps): ReactNode {
-  const font = useFont(FONT_FILES[FONTS.regular], labelSize);
+  const type = {
+    position: 'absolute',
+    width,
+    fontFamily: FONTS.regular,
+    fontSize: labelSize,
+    lineHeight: 1.3 * labelSize,
+  } as const;
   return (
-    <SkiaCanvas style={{ width, height }} pointerEvents="none">
-      <SkiaMarks marks={marks} palette={palette} font={font} />
-    </SkiaCanvas>
+    <View aria-hidden style={{ width, height, pointerEvents: 'none' }}>
+      <SkiaCanvas style={{ width, height }}>
+        <SkiaMarks marks={marks} palette={palette} />
+      </SkiaCanvas>
+      {marks.map((mark, index) => {
+        if (mark.kind !== 'label') return null;
+        const { textAlign, shift } = ALIGNMENTS[mark.align];
+        return (
+          <Words
+            key={index}
+            style={[
+              type,
+              {
+                textAlign,
+                left: mark.x - shift * width,
+                top: mark.y - labelSize,
+                color: palette[mark.ink],
+              },
+            ]}
+          >
+            {mark.text}
+          </Words>
+        );
+      })}
+    </View>
   );
 }

@@ -1,5 +1,5 @@
-// Plain elements, styled as React Native would. The library's own View, Text and Pressable take
-// several times as long to draw, and its Pressable ignores the space bar on checkboxes and tabs.
+// Plain elements, styled as React Native would. The library's own View, Text and Pressable are
+// slower to draw, and its Pressable ignores the space bar on checkboxes and tabs.
 import type { ReactNode } from 'react';
 import { StyleSheet as resolveStyles } from 'react-native-web';
 

@@ -12,7 +12,8 @@ import type { Metric } from '../walking/metrics';
 import type { Alert, Baseline, GaitSample } from '../walking/records';
 import { displayOf, type Units } from '../walking/units';
 import { counted, joined } from '../words';
-import { type Marker, markersShown, type Panel, type TimeChart } from './time-chart';
+import type { Panel } from './plot';
+import { type Marker, markersShown, type TimeChart } from './time-chart';
 
 export function painPanel(entries: JournalEntry[]): Panel {
   return {

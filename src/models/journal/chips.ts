@@ -29,7 +29,7 @@ export function toggleChip(chips: readonly string[], label: string): string[] {
 }
 
 /** Adds up the spellings of each chip, most used first. */
-export function mergeChips(counts: Iterable<ChipCount>): ChipCount[] {
+function mergeChips(counts: Iterable<ChipCount>): ChipCount[] {
   const merged = new Map<string, ChipCount>();
   for (const { label, count } of counts) {
     const key = chipKey(label);

@@ -1,6 +1,6 @@
 /** The sample patient's story, in days before today. */
 export const SURGERY_DAYS_AGO = 135;
-export const DECLINE_DAYS = 13;
+const DECLINE_DAYS = 13;
 
 /** 0 to 1: how far the decline of the last fortnight has gone. */
 export function decline(daysAgo: number): number {

@@ -98,7 +98,7 @@ export function painSection(data: SummaryData): Section {
     lengthOf(period) >= 2 * lateDays && painAverage(entries.filter(({ date }) => date >= lateFrom));
   return section('Pain, 0–10', [
     line(
-      `range ${average.min}–${average.max}, ${daysLogged(average.count, period)} logged. Latest ${latest.pain} on ${formatDay(latest.date)}.${lately ? ` Last ${lateDays} days ${lately.mean.toFixed(1)}.` : ''}`,
+      `range ${average.min}–${average.max}, ${daysLogged(average.count, period)} logged. Latest ${latest.pain} on ${formatDay(latest.date)}.${lately ? ` Last ${lateDays} days: mean ${lately.mean.toFixed(1)}.` : ''}`,
       `Mean ${average.mean.toFixed(1)},`,
     ),
 

@@ -25,7 +25,7 @@ export function questionnaireSection({ assessmentResults, period }: SummaryData)
     const comparisons = [...new Set([results.at(-1), then])].flatMap((earlier) => {
       if (!earlier) return [];
       const { text, matters } = compareScores(earlier, now);
-      return [`Since ${dated(earlier)}: ${lowerFirst(text)}${matters ? '*' : ''}.`];
+      return [`Was ${dated(earlier)}: ${lowerFirst(text)}${matters ? '*' : ''}.`];
     });
     const comparison = comparisons.join(' ') || 'No earlier score.';
     return [

@@ -40,7 +40,7 @@ function charts(data: SummaryData, on: IsOn): { timeline: Section; earlierWalkin
   const pain = on('journal') && data.entries.length > 0 ? [painPanel(data.entries)] : [];
   const walking = on('walking') ? walkingPanels(data) : [];
   const [together, apart] =
-    walkingPeriod === period ? [[...pain, ...walking], []] : [pain, walking];
+    walkingPeriod.to === period.to ? [[...pain, ...walking], []] : [pain, walking];
   return {
     timeline: section('Timeline', [
       together.length > 0 && { kind: 'chart', chart: { period, panels: together, markers } },

@@ -1,7 +1,7 @@
 import { MEASURES, STATUS_LABELS } from '@/constants/walking';
 
 import { measurePanel } from '../charts/panels';
-import type { Panel } from '../charts/time-chart';
+import type { Panel } from '../charts/plot';
 import {
   addDays,
   type Day,
@@ -173,7 +173,7 @@ export function walkingSection(data: SummaryData): Section {
     measureTable(data, MAIN),
     stopped &&
       line('The patient is advised to contact a clinician if walking has become harder.', stopped),
-    walkingPeriod !== period &&
+    walkingPeriod.to < period.from &&
       line(`No walking data in this period. These figures are for ${formatPeriod(walkingPeriod)}.`),
     newest,
   ]);

@@ -6,8 +6,10 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Timeline } from '@/components/chart/timeline';
 import { DeleteButton } from '@/components/dialog';
+import { Wrap } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
+import { Box } from '@/components/primitives';
 import { Screen } from '@/components/screen';
 import { Hint, Text } from '@/components/text';
 import { useProfile, useServices, useToday } from '@/hooks/contexts';
@@ -32,14 +34,17 @@ import { describeSigns, type WarningSign } from '@/models/warning-signs';
 
 import { deleteResult } from './results';
 
-function ResultCard({ result }: { result: Assessment }): ReactNode {
+function ResultRow({ result }: { result: Assessment }): ReactNode {
   const { store } = useServices();
   const remove = useAction(() => deleteResult(store, result));
   return (
-    <Card>
-      <Text>{`${formatDay(result.day)}: ${formatScore(result)}, ${answeredNote(result)}`}</Text>
+    <Wrap spread>
+      <Box>
+        <Text variant="strong">{`${formatDay(result.day)}: ${formatScore(result)}`}</Text>
+        <Hint>{answeredNote(result)}</Hint>
+      </Box>
       <DeleteButton what="result" about={formatDay(result.day)} action={remove} />
-    </Card>
+    </Wrap>
   );
 }
 
@@ -66,9 +71,11 @@ function Results({ results, signs }: { results: Assessment[]; signs: WarningSign
         <Hint>{`${formatDay(latest.day)}. ${WORDING_NOTE}.`}</Hint>
         <ActionButton label="Share report" action={share} />
       </Card>
-      {[...results].reverse().map((result) => (
-        <ResultCard key={result.id} result={result} />
-      ))}
+      <Card title="All results">
+        {[...results].reverse().map((result) => (
+          <ResultRow key={result.id} result={result} />
+        ))}
+      </Card>
     </>
   );
 }

@@ -4,13 +4,13 @@ import { type ReactNode, useEffect, useSyncExternalStore } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Button } from '@/components/button';
-import { FONT_FILES } from '@/components/font-files';
 import { Notice } from '@/components/notice';
 import { Screen } from '@/components/screen';
 import { SessionContext } from '@/hooks/contexts';
 import { ThemeContext, useDeviceTheme } from '@/hooks/theme/use-theme';
 
 import { AppFrame } from './app-frame';
+import { FONT_FILES } from './font-files';
 import { OpenApp } from './open-app';
 import type { Sessions } from './sessions';
 

@@ -151,7 +151,7 @@ test('a recent fall in mJOA shows even when the period as a whole is better', as
     await saveResult(services, 'mjoa', [5, legs, 3, 3]);
   }
   expect(words(await reportOf(services))).toMatch(
-    /lower mJOA score than last time: 5 Jan 2027.*Since 17 of 18 on 17 Dec 2026: −3, worse\*. Since 12 of 18/,
+    /lower mJOA score than last time: 5 Jan 2027.*Was 17 of 18 on 17 Dec 2026: −3, worse\*. Was 12 of 18/,
   );
   expect(words(await reportOf(services, { sections: ['warningSigns'] }))).not.toContain('mJOA');
 });

@@ -6,6 +6,7 @@ import { ChooseOne } from '@/components/choices';
 import { ConfirmButton } from '@/components/dialog';
 import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
+import { Box } from '@/components/primitives';
 import { Screen } from '@/components/screen';
 import { Hint, Text } from '@/components/text';
 import { MEASURES } from '@/constants/walking';
@@ -16,6 +17,7 @@ import { useRecords } from '@/hooks/use-records';
 import { addDays, formatDay, formatPeriod } from '@/models/day';
 import { isUsable } from '@/models/walking/baseline';
 import { QUIET_DAYS } from '@/models/walking/episodes';
+import { METRICS } from '@/models/walking/metrics';
 import type { WalkingOverview } from '@/models/walking/overview';
 import { formatValue } from '@/models/walking/units';
 import { joined } from '@/models/words';
@@ -30,8 +32,11 @@ function Baselines({ overview: { baselines, resets } }: { overview: WalkingOverv
   const { units } = useServices().locale;
   return [null, ...resets]
     .map((reset, generation) => {
-      const usable = baselines.filter(
-        (baseline) => baseline.generation === generation && isUsable(baseline),
+      const usable = METRICS.flatMap((metric) =>
+        baselines.filter(
+          (baseline) =>
+            baseline.metric === metric && baseline.generation === generation && isUsable(baseline),
+        ),
       );
       return (
         <Card
@@ -41,9 +46,10 @@ function Baselines({ overview: { baselines, resets } }: { overview: WalkingOverv
           {reset && <Hint>{`Reset on ${formatDay(reset.day)}`}</Hint>}
           {usable.length === 0 && <Text>Too few days of walking so far.</Text>}
           {usable.map(({ metric, mean, fromDay, toDay }) => (
-            <Text
-              key={metric}
-            >{`${MEASURES[metric].label}: ${formatValue(metric, mean, units)} (${formatPeriod({ from: fromDay, to: toDay })})`}</Text>
+            <Box key={metric}>
+              <Text>{`${MEASURES[metric].label}: ${formatValue(metric, mean, units)}`}</Text>
+              <Hint>{formatPeriod({ from: fromDay, to: toDay })}</Hint>
+            </Box>
           ))}
         </Card>
       );

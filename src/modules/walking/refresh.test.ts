@@ -6,7 +6,8 @@ import * as fc from 'fast-check';
 import { addDays, daysOf } from '@/models/day';
 import { isActive, latestOfEachGroup } from '@/models/walking/alerts';
 import { fixedHealthSource } from '@/models/walking/fixed-source';
-import { headlineOf, readOverview, stoppedNotice } from '@/models/walking/overview';
+import { headlineOf } from '@/models/walking/headline';
+import { readOverview, stoppedNotice } from '@/models/walking/overview';
 
 import { acknowledge } from './alerts/acknowledge';
 import { resetBaseline } from './record';

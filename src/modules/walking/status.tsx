@@ -8,12 +8,8 @@ import { Hint, Text } from '@/components/text';
 import { MEASURES } from '@/constants/walking';
 import { useServices } from '@/hooks/contexts';
 import { formatDay } from '@/models/day';
-import {
-  type Headline,
-  lastDataDay,
-  stoppedNotice,
-  type WalkingOverview,
-} from '@/models/walking/overview';
+import type { Headline } from '@/models/walking/headline';
+import { lastDataDay, stoppedNotice, type WalkingOverview } from '@/models/walking/overview';
 import { lowerFirst } from '@/models/words';
 
 import { useHealthRead } from './use-health-read';

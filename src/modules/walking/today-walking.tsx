@@ -5,7 +5,7 @@ import { Loaded } from '@/components/loaded';
 import { Row } from '@/components/row';
 import { useServices } from '@/hooks/contexts';
 import { useNavigator } from '@/hooks/use-navigator';
-import { headlineOf } from '@/models/walking/overview';
+import { headlineOf } from '@/models/walking/headline';
 
 import { CONNECT } from './connection';
 import { ReadProblem, Status } from './status';

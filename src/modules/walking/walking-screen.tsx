@@ -10,7 +10,8 @@ import { Hint } from '@/components/text';
 import { CHECKED_ON_OPENING } from '@/constants/walking';
 import { useServices } from '@/hooks/contexts';
 import { useNavigator } from '@/hooks/use-navigator';
-import { headlineOf, type WalkingOverview } from '@/models/walking/overview';
+import { headlineOf } from '@/models/walking/headline';
+import type { WalkingOverview } from '@/models/walking/overview';
 
 import { ActiveAlerts } from './alerts/active-alerts';
 import { Connection, LoadTableButton } from './connection';

@@ -8,7 +8,7 @@ import { useServices } from '@/hooks/contexts';
 import { useNavigator } from '@/hooks/use-navigator';
 import { useRecords } from '@/hooks/use-records';
 import { eventMarkers, measurePanel, painPanel } from '@/models/charts/panels';
-import type { Panel } from '@/models/charts/time-chart';
+import type { Panel } from '@/models/charts/plot';
 import type { Period } from '@/models/day';
 import type { CareEvent } from '@/models/events';
 import type { JournalEntry } from '@/models/journal/entry';

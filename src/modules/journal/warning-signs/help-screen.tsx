@@ -23,7 +23,7 @@ export function HelpScreen(): ReactNode {
               .filter((sign) => sign.urgency === urgency)
               .map((sign) => sign.text)}
           />
-          <Text variant="smallStrong">{URGENCIES[urgency].action}</Text>
+          <Text variant="strong">{URGENCIES[urgency].action}</Text>
         </Notice>
       ))}
       <Hint>{`“New” includes getting worse. This list is not complete. ${NOT_MEDICAL_ADVICE}`}</Hint>
