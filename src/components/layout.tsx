@@ -14,11 +14,17 @@ const styles = StyleSheet.create({
   wrap: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACE.sm },
   spread: { justifyContent: 'space-between' },
   inline: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm },
+  lines: { maxWidth: '100%' },
   fill: { flex: 1 },
 });
 
 export function Stack({ children }: Props): ReactNode {
   return <Box style={styles.stack}>{children}</Box>;
+}
+
+/** Lines of text that belong together. */
+export function Lines({ children }: Props): ReactNode {
+  return <Box style={styles.lines}>{children}</Box>;
 }
 
 /** Side by side while there is room. */

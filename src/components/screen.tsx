@@ -8,7 +8,7 @@ import { themedStyles } from '@/hooks/theme/use-theme';
 import type { Loading } from '@/models/progress';
 
 import { IconButton } from './button';
-import { Fill, Wrap } from './layout';
+import { Fill, Lines, Wrap } from './layout';
 import { Loaded } from './loaded';
 import { RevealContext, useRevealing } from './reveal';
 import { Hint, Text } from './text';
@@ -38,7 +38,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   content: { padding: SPACE.lg, gap: SPACE.md },
   underBar: { paddingTop: SPACE.xs },
-  name: { maxWidth: '100%' },
+
   header: { gap: SPACE.md },
   footer: {
     padding: SPACE.md,
@@ -72,14 +72,13 @@ function Frame({ title, top, onBack, action, footer, children }: FrameProps): Re
 }
 
 function LargeTitle({ top, title, subtitle, action }: FrameProps): ReactNode {
-  const styles = useStyles();
   return (
     top && (
       <Wrap spread>
-        <View style={styles.name}>
+        <Lines>
           <Text variant="title">{title}</Text>
           {!!subtitle && <Hint>{subtitle}</Hint>}
-        </View>
+        </Lines>
         {action}
       </Wrap>
     )

@@ -6,7 +6,10 @@ import { fixedHealthSource } from '@/models/walking/fixed-source';
 
 import { followTimeZone } from './time-zone';
 
-jest.mock('expo', () => ({ reloadAppAsync: jest.fn(async () => undefined) }));
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  reloadAppAsync: jest.fn(async () => undefined),
+}));
 
 test('on return in another time zone the app starts afresh, and reads no health data meanwhile', async () => {
   await start();

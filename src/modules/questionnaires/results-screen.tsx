@@ -6,10 +6,9 @@ import { Button } from '@/components/button';
 import { Card } from '@/components/card';
 import { Timeline } from '@/components/chart/timeline';
 import { DeleteButton } from '@/components/dialog';
-import { Wrap } from '@/components/layout';
+import { Lines, Wrap } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
-import { Box } from '@/components/primitives';
 import { Screen } from '@/components/screen';
 import { Hint, Text } from '@/components/text';
 import { useProfile, useServices, useToday } from '@/hooks/contexts';
@@ -39,10 +38,10 @@ function ResultRow({ result }: { result: Assessment }): ReactNode {
   const remove = useAction(() => deleteResult(store, result));
   return (
     <Wrap spread>
-      <Box>
+      <Lines>
         <Text variant="strong">{`${formatDay(result.day)}: ${formatScore(result)}`}</Text>
         <Hint>{answeredNote(result)}</Hint>
-      </Box>
+      </Lines>
       <DeleteButton what="result" about={formatDay(result.day)} action={remove} />
     </Wrap>
   );

@@ -4,9 +4,9 @@ import { announce } from '@/components/announce';
 import { Card } from '@/components/card';
 import { ChooseOne } from '@/components/choices';
 import { ConfirmButton } from '@/components/dialog';
+import { Lines } from '@/components/layout';
 import { Loaded } from '@/components/loaded';
 import { Notice } from '@/components/notice';
-import { Box } from '@/components/primitives';
 import { Screen } from '@/components/screen';
 import { Hint, Text } from '@/components/text';
 import { MEASURES } from '@/constants/walking';
@@ -46,10 +46,10 @@ function Baselines({ overview: { baselines, resets } }: { overview: WalkingOverv
           {reset && <Hint>{`Reset on ${formatDay(reset.day)}`}</Hint>}
           {usable.length === 0 && <Text>Too few days of walking so far.</Text>}
           {usable.map(({ metric, mean, fromDay, toDay }) => (
-            <Box key={metric}>
+            <Lines key={metric}>
               <Text>{`${MEASURES[metric].label}: ${formatValue(metric, mean, units)}`}</Text>
               <Hint>{formatPeriod({ from: fromDay, to: toDay })}</Hint>
-            </Box>
+            </Lines>
           ))}
         </Card>
       );
