@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 
 import { IconButton } from '@/components/button';
 import { Fill, Inline, Wrap } from '@/components/layout';
@@ -10,11 +10,11 @@ import { PAIN_SHADES, RADIUS, SPACE, TARGET } from '@/constants/theme';
 import { useServices, useToday } from '@/hooks/contexts';
 import { themedStyles } from '@/hooks/theme/use-theme';
 import { useNavigator } from '@/hooks/use-navigator';
-import { useRecords } from '@/hooks/use-records';
 import { addDays, type Day, formatDay, formatMonth, WEEKDAYS } from '@/models/day';
 import { monthOf, weeksOf } from '@/models/journal/calendar';
 
 import { shadeOf } from './pain-badge';
+import type { ShownMonth } from './use-shown-month';
 
 const useStyles = themedStyles(({ colors, width }) => {
   // Seven 44-point days need all of a narrow phone.
@@ -78,17 +78,11 @@ function DayCell({
   );
 }
 
-export function Calendar(): ReactNode {
+export function Calendar({ month, setMonth, pains }: ShownMonth): ReactNode {
   const styles = useStyles();
   const today = useToday();
   const navigator = useNavigator();
   const { firstWeekday } = useServices().locale;
-  const [month, setMonth] = useState(() => monthOf(today));
-  const pains = useRecords(['month', month.from], async (tables) =>
-    Object.fromEntries(
-      (await tables.journalEntries.list(month)).map(({ date, pain }) => [date, pain]),
-    ),
-  );
 
   return (
     <>

@@ -11,6 +11,7 @@ import { ListHead } from './list-head';
 import { Patterns } from './patterns/patterns';
 import { UnsavedDrafts } from './unsaved-drafts';
 import { FIRST_DAYS, useJournalDays } from './use-journal-days';
+import { useShownMonth } from './use-shown-month';
 
 const VIEWS = { list: 'List', calendar: 'Calendar', patterns: 'Patterns' };
 
@@ -18,6 +19,7 @@ export function JournalScreen(): ReactNode {
   const navigator = useNavigator();
   const [view, setView] = useState<keyof typeof VIEWS>('list');
   const { days, showMore } = useJournalDays();
+  const shownMonth = useShownMonth();
   const isList = view === 'list';
   return (
     <ListScreen
@@ -42,7 +44,7 @@ export function JournalScreen(): ReactNode {
       <Segments label="Journal view" options={VIEWS} value={view} onChange={setView} />
       {isList && <UnsavedDrafts />}
       {isList && <ListHead days={days} onPickDay={() => setView('calendar')} />}
-      {view === 'calendar' && <Calendar />}
+      {view === 'calendar' && <Calendar {...shownMonth} />}
       {view === 'patterns' && <Patterns />}
     </ListScreen>
   );

@@ -1,5 +1,6 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ComponentType } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 
 import { createDevices } from '@/modules/device';
@@ -12,7 +13,7 @@ import { createSessions } from './sessions';
 export function launch(): ComponentType {
   void preventAutoHideAsync();
   // On by default on phones. In a browser, hidden tabs would otherwise still take the keyboard.
-  enableScreens();
+  if (Platform.OS === 'web') enableScreens();
   const sessions = createSessions(createDevices(), databases);
   return function Root() {
     return <App sessions={sessions} />;
