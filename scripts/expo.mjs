@@ -10,6 +10,10 @@ const env = {
   EXPO_UNSTABLE_HEADLESS: '1',
 };
 
+const args = process.argv.slice(2);
+// Hermes ships no compiler for Linux on Arm.
+if (args[0] === 'export' && process.platform === 'linux' && process.arch !== 'x64')
+  args.push('--no-bytecode');
+
 process.exitCode =
-  spawnSync(process.execPath, [cli, ...process.argv.slice(2)], { env, stdio: 'inherit' }).status ??
-  1;
+  spawnSync(process.execPath, [cli, ...args], { env, stdio: 'inherit' }).status ?? 1;
