@@ -13,7 +13,7 @@ interface Props {
   text: string;
   /** For screen readers, where the text alone says too little. */
   label?: string;
-  role: 'checkbox' | 'radio' | 'tab' | 'switch';
+  role: 'checkbox' | 'radio' | 'switch';
   on: boolean;
   onPress(): void;
   disabled?: boolean;
@@ -87,7 +87,7 @@ export function ChipGroup({
   children,
 }: {
   label: string;
-  role?: 'group' | 'radiogroup' | 'tablist';
+  role?: 'group' | 'radiogroup';
   column?: boolean;
   children: ReactNode;
 }): ReactNode {

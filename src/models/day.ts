@@ -81,6 +81,11 @@ export function formatDay(day: Day): string {
   return `${formatDayMonth(day)} ${yearOf(day)}`;
 }
 
+/** The date on which an ISO instant falls here, as "6 Jan 2027". */
+export function formatDayOf(instant: string): string {
+  return formatDay(localDay(new Date(instant)));
+}
+
 /** "January 2027", from a day or a `YYYY-MM`. */
 export function formatMonth(day: Day): string {
   return `${monthName(day)} ${yearOf(day)}`;

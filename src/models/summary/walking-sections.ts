@@ -16,14 +16,20 @@ import {
 import { type Block, type Line, line, type Section, section, type Table } from '../report/report';
 import { latestOfEachGroup } from '../walking/alerts';
 import { isUsable } from '../walking/baseline';
-import { atLeast, groupOf, isPercent, type Metric, METRICS } from '../walking/metrics';
+import {
+  atLeast,
+  groupOf,
+  isPercent,
+  MAIN_METRICS,
+  type Metric,
+  METRICS,
+} from '../walking/metrics';
 import { type RecentAverage, recentAverage, stoppedNotice, usualOf } from '../walking/overview';
 import type { Alert, BaselineReset } from '../walking/records';
 import { formatDifference, formatNumber, formatValue } from '../walking/units';
 import { counted, grouped, joined, lowerFirst } from '../words';
 import type { SummaryData } from './options';
 
-const MAIN: Metric[] = ['speed', 'steps'];
 const SPEED_THAT_MATTERS = 0.1;
 const SHORTEST_GAP = 3;
 
@@ -41,7 +47,7 @@ function changeCell(metric: Metric, { mean, count, isWeek }: RecentAverage, usua
   );
 }
 
-function measureTable(data: SummaryData, metrics: Metric[]): Table {
+function measureTable(data: SummaryData, metrics: readonly Metric[]): Table {
   const rows = metrics.map((metric) => {
     const { label } = MEASURES[metric];
     const recent = recentAverage(data.samples, metric);
@@ -83,7 +89,7 @@ function gapsIn(days: Day[], { from, to }: Period, today: Day): Period[] {
 }
 
 function gapLine(data: SummaryData): Line | null {
-  const metric = MAIN.find((one) => daysWith(data, one).length > 0);
+  const metric = MAIN_METRICS.find((one) => daysWith(data, one).length > 0);
   const gaps = metric
     ? gapsIn(daysWith(data, metric), data.walkingPeriod, data.today).reverse()
     : [];
@@ -108,7 +114,7 @@ function alertLine({ day, direction, changes }: Alert): Line {
 
 function resetLine({ day }: BaselineReset, { walking }: SummaryData): Line {
   const generation = walking.resets.filter((reset) => reset.day <= day).length;
-  const before = MAIN.flatMap((metric) => {
+  const before = MAIN_METRICS.flatMap((metric) => {
     const earlier = walking.baselines.filter(
       (baseline) =>
         baseline.metric === metric && baseline.generation < generation && isUsable(baseline),
@@ -170,7 +176,7 @@ export function walkingSection(data: SummaryData): Section {
 
   const [newest, ...older] = dated.map(({ block }) => block);
   const { blocks: core } = section('Walking', [
-    measureTable(data, MAIN),
+    measureTable(data, MAIN_METRICS),
     stopped &&
       line('The patient is advised to contact a clinician if walking has become harder.', stopped),
     walkingPeriod.to < period.from &&
@@ -184,13 +190,13 @@ export function walkingSection(data: SummaryData): Section {
 }
 
 export function walkingPanels({ samples, walking }: SummaryData): Panel[] {
-  return MAIN.map((metric) =>
+  return MAIN_METRICS.map((metric) =>
     measurePanel(metric, samples, { units: 'metric', usual: usualOf(walking, metric) }),
   ).filter(({ points }) => points.length > 0);
 }
 
 export function otherMeasures(data: SummaryData): Section {
-  const others = METRICS.filter((metric) => !MAIN.includes(metric));
+  const others = METRICS.filter((metric) => !MAIN_METRICS.includes(metric));
   const blocks: Block[] = others.some((metric) => daysWith(data, metric).length > 0)
     ? [measureTable(data, others)]
     : [];

@@ -6,6 +6,9 @@ import { idsOf } from '../labels';
 export type Metric = keyof typeof MEASURES;
 export const METRICS = idsOf(MEASURES);
 
+/** The two that clinicians read, and that lead wherever not all six fit. */
+export const MAIN_METRICS: readonly Metric[] = ['speed', 'steps'];
+
 /** In m/s, m, percent as 0–100, or a count. */
 export interface DailyValue {
   day: Day;

@@ -31,6 +31,12 @@ async function write(
   return { before, after };
 }
 
+/** Drops the day's draft, and leaves `signs` as what its nerve symptoms report. */
+async function closeDraft(tables: Tables, date: Day, signs: WarningSign[]): Promise<void> {
+  await tables.entryDrafts.remove({ date });
+  await fileReport(tables, { date, source: 'journal', signs });
+}
+
 /** Stores the day's pain and changes nothing else. */
 export function logPain(services: Needs, date: Day, pain: number): Promise<Saved> {
   return services.store.transaction((tables) => write(tables, services, date, { pain }));
@@ -49,24 +55,19 @@ export function saveEntry(
 ): Promise<void> {
   return services.store.transaction(async (tables) => {
     await write(tables, services, date, answers);
-    await tables.entryDrafts.remove({ date });
-    await fileReport(tables, { date, source: 'journal', signs });
+    await closeDraft(tables, date, signs);
   });
 }
 
 /** `signs` are those of the saved entry, which the day goes back to. */
 export function discardDraft({ store }: Needs, date: Day, signs: WarningSign[]): Promise<void> {
-  return store.transaction(async (tables) => {
-    await tables.entryDrafts.remove({ date });
-    await fileReport(tables, { date, source: 'journal', signs });
-  });
+  return store.transaction((tables) => closeDraft(tables, date, signs));
 }
 
 /** The day's warning-sign check is a record of its own, and stays. */
 export function deleteEntry({ store }: Needs, date: Day): Promise<void> {
   return store.transaction(async (tables) => {
     await tables.journalEntries.remove({ date });
-    await tables.entryDrafts.remove({ date });
-    await tables.warningReports.remove({ date, source: 'journal' });
+    await closeDraft(tables, date, []);
   });
 }

@@ -11,7 +11,7 @@ import { eventMarkers } from '@/models/charts/panels';
 import { type Day, formatDay, lastDays } from '@/models/day';
 import type { CareEvent } from '@/models/events';
 import type { Tables } from '@/models/store';
-import type { Metric } from '@/models/walking/metrics';
+import { MAIN_METRICS, type Metric } from '@/models/walking/metrics';
 import { type Recovery, recoveryOf, recoveryPeriod } from '@/models/walking/recovery';
 import { formatValue } from '@/models/walking/units';
 
@@ -25,7 +25,7 @@ async function readRecovery(tables: Tables, today: Day): Promise<Recovering | nu
   const surgery = await tables.events.last({ ...lastDays(365, today), where: { type: 'surgery' } });
   if (!surgery) return null;
   const measures = [];
-  for (const metric of ['speed', 'steps'] as const) {
+  for (const metric of MAIN_METRICS) {
     const samples = await tables.gaitSamples.list({
       ...recoveryPeriod(surgery.date),
       where: { metric },

@@ -78,9 +78,9 @@ export function useEntryForm({ date, entry, draft, circumstances }: EntryStart):
   );
 
   const onChange = useEffectEvent((values: EntryForm) => {
-    if (!finished.current && JSON.stringify(values) !== lastDrafted.current)
-      void keepDraft.run(values);
-    lastDrafted.current = JSON.stringify(values);
+    const text = JSON.stringify(values);
+    if (!finished.current && text !== lastDrafted.current) void keepDraft.run(values);
+    lastDrafted.current = text;
   });
   const { control, getValues, setValue, subscribe } = form;
   useEffect(

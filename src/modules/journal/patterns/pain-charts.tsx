@@ -13,6 +13,7 @@ import type { Period } from '@/models/day';
 import type { CareEvent } from '@/models/events';
 import type { JournalEntry } from '@/models/journal/entry';
 import { daysLogged, painAverage } from '@/models/journal/statistics';
+import { MAIN_METRICS } from '@/models/walking/metrics';
 import { counted } from '@/models/words';
 
 interface Props {
@@ -52,7 +53,7 @@ export function PainWithWalking(props: Props): ReactNode {
   const { period, entries } = props;
   const { units } = useServices().locale;
   const walking = useRecords(['patternWalking', period], async (tables) => {
-    for (const metric of ['speed', 'steps'] as const) {
+    for (const metric of MAIN_METRICS) {
       const panel = measurePanel(
         metric,
         await tables.gaitSamples.list({ ...period, where: { metric } }),

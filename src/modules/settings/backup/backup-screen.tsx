@@ -12,7 +12,7 @@ import { Hint, Text } from '@/components/text';
 import { useServices } from '@/hooks/contexts';
 import { useAction } from '@/hooks/use-action';
 import { useRecords } from '@/hooks/use-records';
-import { formatDay, localDay } from '@/models/day';
+import { formatDayOf } from '@/models/day';
 import type { RestoreCopy } from '@/models/records';
 import { changeSettings, readSettings } from '@/models/store';
 import { counted } from '@/models/words';
@@ -68,7 +68,7 @@ function UndoButton({
   const undo = useAction(() =>
     undoRestore(services, number).then(() => announce('Records brought back')),
   );
-  const what = `${counted(entries, 'entry', 'entries')} replaced on ${formatDay(localDay(new Date(savedAt)))}`;
+  const what = `${counted(entries, 'entry', 'entries')} replaced on ${formatDayOf(savedAt)}`;
   return (
     <ConfirmButton
       label={isLast ? 'Undo the last restore' : `Bring back ${what}`}

@@ -1,4 +1,4 @@
-import { formatDay, localDay } from '@/models/day';
+import { formatDayOf, localDay } from '@/models/day';
 import { type ExportFile, readExport, writeExport } from '@/models/export-file';
 import { Problem } from '@/models/problem';
 import type { Records } from '@/models/records';
@@ -9,9 +9,7 @@ import { changeSettings, readRecords, replaceRecords } from '@/models/store';
 type Needs = Pick<Services, 'store' | 'now' | 'isSample'>;
 
 export function lastExportNote({ lastExportAt }: Settings): string {
-  return lastExportAt
-    ? `Last export made on ${formatDay(localDay(new Date(lastExportAt)))}`
-    : 'No export made yet';
+  return lastExportAt ? `Last export made on ${formatDayOf(lastExportAt)}` : 'No export made yet';
 }
 
 /** Returns the export's time when only the user can say whether the file was saved. */

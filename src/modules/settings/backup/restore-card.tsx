@@ -11,7 +11,7 @@ import { Text } from '@/components/text';
 import { FILE_LIMITS } from '@/constants/limits';
 import { useServices, useSession } from '@/hooks/contexts';
 import { useAction } from '@/hooks/use-action';
-import { formatDay, formatPeriod, localDay } from '@/models/day';
+import { formatDayOf, formatPeriod } from '@/models/day';
 import { type ExportFile, readExport } from '@/models/export-file';
 import type { Records } from '@/models/records';
 import { readRecords } from '@/models/store';
@@ -73,9 +73,7 @@ export function RestoreCard(): ReactNode {
     <Card title="Restore from an export">
       {offer ? (
         <>
-          <Labelled
-            label={`The file, made on ${formatDay(localDay(new Date(offer.file.exportedAt)))}, holds`}
-          >
+          <Labelled label={`The file, made on ${formatDayOf(offer.file.exportedAt)}, holds`}>
             <Text>{contents(offer.file.records)}</Text>
           </Labelled>
           <Labelled label="It would replace">
