@@ -309,6 +309,17 @@ describe('warning signs', () => {
     expect(await reports()).toMatchObject([{ signs: ['bladderBowel'] }]);
   });
 
+  test('an answer changed while its write is still waiting leaves the later one on file', async () => {
+    await startWith();
+    await press('Log today');
+    await press(/^More details/);
+    await tick('Weakness');
+    for (const name of ['New or worse', 'Same as before'])
+      fireEvent.press(screen.getByRole('radio', { name }));
+    await settle();
+    expect(await reports()).toEqual([]);
+  });
+
   test('a nerve symptom gets advice only once it is new or worse', async () => {
     await startWith();
     await press('Log today');

@@ -38,19 +38,20 @@ export function useEntryForm({ date, entry, draft, circumstances }: EntryStart):
   const [initial] = useState(() => openingForm(entry, draft));
   const lastDrafted = useRef(JSON.stringify(initial));
   const finished = useRef(false);
-  const reported = useRef(String(signsOf(initial.newOrWorse, circumstances)));
+  const reported = useRef<string | null>(String(signsOf(initial.newOrWorse, circumstances)));
 
   const keepDraft = useAction(
     async (values: EntryForm) => {
       const next = { date, savedPain: entry?.pain ?? null, form: values };
       const signs = signsOf(values.newOrWorse, circumstances);
       if (String(signs) === reported.current) return services.store.entryDrafts.put(next);
-      // A warning sign is stored even if the entry never is.
+      // A warning sign is stored even if the entry never is. Until then, what is on file is unknown.
+      reported.current = null;
       await services.store.transaction(async (tables) => {
         await tables.entryDrafts.put(next);
         await fileReport(tables, { date, source: 'journal', signs });
       });
-      reported.current = String(signs);
+      if (JSON.stringify(values) === lastDrafted.current) reported.current = String(signs);
     },
     { everyTap: true },
   );
